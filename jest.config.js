@@ -1,0 +1,26 @@
+const NEEDS_TRANSFORM =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|immer|react-redux|@reduxjs|@exodus';
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${NEEDS_TRANSFORM}))`],
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/(src|test)/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/test/phone/'],
+      transform: { '\\.js$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
