@@ -36,7 +36,13 @@ export default [
     files: ['**/*.{js,jsx,cjs}'],
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], window: 'readonly', document: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        window: 'readonly',
+        document: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
+      },
     },
     plugins: { 'import-x': importX },
     settings: {

@@ -1,0 +1,18 @@
+export const colors = {
+  ink: '#13203A',
+  muted: '#5B6678',
+  line: '#DDE1E8',
+  ground: '#F3F5F8',
+  lamp: '#FFC53D',
+  action: '#1D55D8',
+  actionTint: '#E8EFFE',
+  pass: '#0E7A4F',
+  fail: '#C4262E',
+  failTint: '#FCEEEE',
+  unconnected: '#E8710A',
+  warningTint: '#FEF4E6',
+  white: '#FFFFFF',
+  desk: '#E6E9F0',
+  outline: '#8B95A7',
+  onInkMuted: '#B6BFD0',
+};
