@@ -46,3 +46,9 @@ export function dropEvent(drag, { point: pointer, hit, zoom }, design) {
   const childId = hit.node?.id;
   return childId && childId !== drag.parentId ? { type: 'link', parentId: drag.parentId, childId } : null;
 }
+
+/** Whether a node or segment changes shape during a drag. */
+export function isMovedBy({ kind, nodeId, segment }, subject) {
+  if (kind === 'bend') return Boolean(subject.toNodeId) && subject.id === segment.id;
+  return subject.toNodeId ? subject.fromNodeId === nodeId || subject.toNodeId === nodeId : subject.id === nodeId;
+}

@@ -5,7 +5,7 @@ const SAVE_DELAY_MS = 800;
  * Keeps one design saved. `onChange()` is called when a save ends, and `onRenamed(design)` when saving a conflict
  * copy changes its name.
  */
-export function createAutosave({ design, writer }, { repository, rescue, onChange, onRenamed }) {
+export function createAutosave({ design, writer }, { repository, tabs, onChange, onRenamed }) {
   let latest = design;
   let versioned = writer.envelope().revision > 0 ? design : null;
   let unwritten = null;
@@ -15,7 +15,7 @@ export function createAutosave({ design, writer }, { repository, rescue, onChang
   let rescuedKey = null;
 
   function dropRescueCopy() {
-    if (rescuedKey) rescue.drop(rescuedKey);
+    if (rescuedKey) tabs.dropRescueCopy(rescuedKey);
     rescuedKey = null;
   }
 
@@ -65,7 +65,7 @@ export function createAutosave({ design, writer }, { repository, rescue, onChang
     /** A write begun as the page closes may not finish, so a copy is also left for the next start. */
     leave() {
       flush();
-      if (!unwritten || unwritten.key === rescuedKey || !rescue.keep(unwritten)) return;
+      if (!unwritten || unwritten.key === rescuedKey || !tabs?.keepRescueCopy(unwritten)) return;
       dropRescueCopy();
       rescuedKey = unwritten.key;
     },

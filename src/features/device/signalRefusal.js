@@ -1,0 +1,3 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export const signalRefusal = () => notificationAsync(NotificationFeedbackType.Error);

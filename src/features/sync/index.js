@@ -1,0 +1,4 @@
+export { ReconnectBanner } from './ReconnectBanner.js';
+export { startSync } from './syncActions.js';
+export { SyncSettings } from './SyncSettings.js';
+export { syncSlice } from './syncSlice.js';
