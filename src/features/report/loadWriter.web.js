@@ -1,0 +1,1 @@
+export const loadWriter = () => import('./writeReport.js');

@@ -1,0 +1,2 @@
+export { Results } from './Results.js';
+export { SizeWiresDialog } from './SizeWiresDialog.js';
