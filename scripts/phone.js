@@ -1,0 +1,3 @@
+import { expo } from './expo.js';
+
+await expo(['start']);
