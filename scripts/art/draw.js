@@ -11,10 +11,12 @@ const FONT = readFileSync(
 );
 const STYLE = `<style>@font-face{font-family:Plex;src:url(data:font/ttf;base64,${FONT})}body{margin:0}svg{display:block}</style>`;
 
-const markSvg = (scale, ground = '') =>
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${MARK.viewBox}">${ground}` +
+const createMarkSvg = (scale, background = '') =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${MARK.viewBox}">${background}` +
   `<g transform="translate(16 16) scale(${scale}) translate(-16 -16)">` +
-  `<path d="M16 8L4 28H28Z" fill="${colors.lamp}" opacity="0.16"/>` +
+  `<radialGradient id="glow"><stop offset="0.3" stop-color="${colors.lamp}" stop-opacity="0.5"/>` +
+  `<stop offset="1" stop-color="${colors.lamp}" stop-opacity="0"/></radialGradient>` +
+  `<circle cx="16" cy="8" r="11.5" fill="url(#glow)"/>` +
   `<path d="${MARK.pole}" stroke="#fff" stroke-width="${MARK.poleWidth}" stroke-linecap="round"/>` +
   `<path d="${MARK.lamp}" fill="${colors.lamp}"/></g></svg>`;
 const tile = (corner) => `<rect width="32" height="32" rx="${corner}" fill="${colors.ink}"/>`;
@@ -27,9 +29,9 @@ async function draw(path, svg, width, height = width, options = {}) {
   await page.screenshot({ path, ...options });
 }
 
-writeFileSync('public/favicon.svg', `${markSvg(0.8, tile(7))}\n`);
-await draw('assets/icon.png', markSvg(0.68, tile(0)), 1024);
-await draw('assets/mark.png', markSvg(0.5), 1024, 1024, { omitBackground: true });
-for (const size of [192, 512]) await draw(`public/icon-${size}.png`, markSvg(0.64, tile(0)), size);
+writeFileSync('public/favicon.svg', `${createMarkSvg(0.8, tile(7))}\n`);
+await draw('assets/icon.png', createMarkSvg(0.68, tile(0)), 1024);
+await draw('assets/mark.png', createMarkSvg(0.5), 1024, 1024, { omitBackground: true });
+for (const size of [192, 512]) await draw(`public/icon-${size}.png`, createMarkSvg(0.64, tile(0)), size);
 await draw('assets/sample-plan.jpg', samplePlanSvg(), 4080, 2640, { quality: 82 });
 await browser.close();

@@ -5,7 +5,7 @@ import { distance } from './routes.js';
 import { circuitBounds, everythingIn } from './sheet.js';
 
 const SAMPLED_NODES = 24;
-const ROOM_FOR_LABELS = 110;
+const MIN_LABEL_SPACING_PX = 80;
 const MOST_FRAMING_ZOOM = 2;
 
 /** The usual distance from a node to its nearest neighbour. Infinite for a lone source. */
@@ -30,5 +30,5 @@ export const circuitView = (design, frame) =>
 /** The whole sheet, unless that leaves the circuit too small to read. */
 export function openingView(design, frame) {
   const whole = sheetView(design, frame);
-  return nodeSpacing(design) * whole.zoom < ROOM_FOR_LABELS ? circuitView(design, frame) : whole;
+  return nodeSpacing(design) * whole.zoom < MIN_LABEL_SPACING_PX ? circuitView(design, frame) : whole;
 }

@@ -7,7 +7,7 @@ import { createSignal } from '../../components/signal.js';
 
 const REST_MS = 120;
 // The hint bar floats over the top of the canvas, and the zoom controls over its bottom.
-const INSET = { top: 72, side: 20, bottom: 32 };
+const INSET = { top: 72, side: 20, bottom: 48 };
 
 /** A long gesture is redrawn on the way, before the edge of the old drawing shows too much. */
 function hasDrifted(camera, drawn, size) {

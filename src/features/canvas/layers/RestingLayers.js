@@ -26,7 +26,7 @@ function CameraView({ live, drawn, children }) {
   });
   const undoDrawn = [{ scale: 1 / drawn.zoom }, { translateX: -drawn.x }, { translateY: -drawn.y }];
   return (
-    <Animated.View style={[layerStyle, liveStyle]}>
+    <Animated.View testID="camera" style={[layerStyle, liveStyle]}>
       <View style={[layerStyle, { transform: undoDrawn }]}>{children}</View>
     </Animated.View>
   );
