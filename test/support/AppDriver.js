@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { writeDesignFile } from '../../src/core/design/designFile.js';
 import { CanvasDriver } from './CanvasDriver.js';
 import { readStoredVersions } from './indexedDb.js';
+import { writeTemporaryFile } from './temporaryFiles.js';
 
 const SAVED_AT = '2027-01-07T12:00:00.000Z';
 const FILE_STAMP = { id: 'file', createdAt: SAVED_AT, updatedAt: SAVED_AT, revision: 1 };
@@ -20,6 +21,7 @@ export class AppDriver {
     this.dialog = page.getByRole('dialog');
     this.editor = page.getByRole('region', { name: /editor$/ });
     this.designRows = page.getByTestId('design');
+    this.summary = page.getByTestId('summary');
   }
 
   getControl(role, name) {
@@ -36,6 +38,12 @@ export class AppDriver {
 
   getText(text) {
     return this.page.getByText(text).filter({ visible: true });
+  }
+
+  /** Cells of one body row of the Results segment table. */
+  getSegmentCells(rowIndex) {
+    const rows = this.getControl('table', 'Segments').getByRole('row');
+    return rows.nth(rowIndex + 1).getByRole('cell');
   }
 
   async pressElement(locator) {
@@ -60,12 +68,11 @@ export class AppDriver {
     await this.getField(name).press('Enter');
   }
 
-  /** Answers the file picker that `buttonName` opens. `file` is a path or { name, bytes }. */
-  async pickFile(buttonName, file) {
+  /** Answers the picker that `buttonName` opens, from disk, since Playwright limits in-memory files to 50 MB. */
+  async pickFile(buttonName, { name, bytes }) {
+    const path = await writeTemporaryFile(name, bytes);
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButton(buttonName)]);
-    await chooser.setFiles(
-      typeof file === 'string' ? file : { name: file.name, mimeType: '', buffer: Buffer.from(file.bytes) },
-    );
+    await chooser.setFiles(path);
   }
 
   /** Runs `startDownload` and returns the downloaded { name, bytes }. */
@@ -94,6 +101,16 @@ export class AppDriver {
   /** Opens `design` through Open file. `planJpeg` is required when design.plan is set. */
   async openDesign(design, planJpeg) {
     await this.pickFile('Open file', { name: 'design.lotwire', bytes: writeDesignFile(design, FILE_STAMP, planJpeg) });
+    await this.waitForCanvas();
+  }
+
+  async openSampleLot() {
+    await this.pressButton('Try a sample lot');
+    await this.waitForCanvas();
+  }
+
+  async openListedDesign(name) {
+    await this.pressElement(this.designRows.getByText(name));
     await this.waitForCanvas();
   }
 

@@ -3,6 +3,8 @@
 import { readFileSync } from 'node:fs';
 import { degrees, PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 
+export const MARKER_RGB = [255, 0, 255];
+
 const SHEET_SIZE = [1200, 800];
 const BORDER_CONTENT = '0 G 3 w 20 20 1160 760 re S 500 400 400 250 re S';
 const MARKER_CONTENT = '1 0 1 rg 280 180 40 40 re f';
