@@ -1,6 +1,5 @@
 import { Field } from './Field.js';
 import { inputFrame, inputText } from './TextField.js';
-import { TARGET } from './theme.js';
 
 const STYLE = {
   ...inputFrame,
@@ -8,7 +7,6 @@ const STYLE = {
   borderStyle: 'solid',
   boxSizing: 'border-box',
   width: '100%',
-  height: TARGET + 2,
   padding: '0 10px',
 };
 

@@ -15,7 +15,7 @@ export function Screen({ title, subtitle, onBack, actions, children }) {
   return (
     <KeyboardSafe style={styles.screen}>
       <View role="banner" style={[styles.bar, sides, { paddingTop: top }]}>
-        <Row gap={isNarrow ? 0 : 8} style={{ minHeight: isShort ? 50 : 60, paddingHorizontal: isNarrow ? 4 : 8 }}>
+        <Row gap={isNarrow ? 0 : 8} style={{ minHeight: isShort ? 54 : 60, paddingHorizontal: isNarrow ? 4 : 8 }}>
           {onBack && <IconButton icon="arrow-left" label="Back" color="white" onPress={onBack} />}
           {!(onBack && isNarrow) && (
             <View style={!onBack && styles.leadingLogo}>

@@ -13,7 +13,7 @@ const KEYPADS = {
   length: { keyboardType: Platform.select({ ios: 'numbers-and-punctuation' }), selectTextOnFocus: true },
 };
 
-export const inputFrame = { ...card, borderColor: colors.outline, minHeight: TARGET };
+export const inputFrame = { ...card, borderColor: colors.outline, minHeight: TARGET + 2 * card.borderWidth };
 // Safari on iPhone zooms the page on a field with type under 16 px.
 export const inputText = { fontFamily: fontFamilyOf(400), fontSize: 16, color: colors.ink };
 

@@ -1,5 +1,5 @@
 // Labels move aside, or drop out, before they overlap.
-import { boxAt, clipLine } from '../geometry/boxes.js';
+import { boxAt, clipLine, holds } from '../geometry/boxes.js';
 import { between, distance } from '../geometry/routes.js';
 import { createLabelSpace } from './labelSpace.js';
 import { textWidth } from './textWidth.js';
@@ -9,12 +9,14 @@ export const WIRE_TEXT = { size: 11, weight: 500 };
 export const PILL_HEIGHT = 19;
 const NODE_LABEL_HEIGHT = 14;
 const FAN_SIZE = 5;
+const BEND_CLEARANCE = 10;
 
 export const pillWidth = (text) => textWidth(text, WIRE_TEXT.size) + 12;
 
 // Where a node's label may go, best first.
 // prettier-ignore
 const SIDES = [[1, -1], [1, 0], [-1, -1], [-1, 0], [1, 1], [-1, 1], [0, -1], [0, 1]];
+const SOURCE_SIDES = [[1, 0], [-1, 0], ...SIDES];
 
 function isCrossed({ point, neighbours }, [dx, dy]) {
   const cosineTo = (to) => ((to.x - point.x) * dx + (to.y - point.y) * dy) / (distance(point, to) * Math.hypot(dx, dy));
@@ -24,13 +26,14 @@ function isCrossed({ point, neighbours }, [dx, dy]) {
 function placeNodeLabel(symbol, space) {
   const { point, radius, text } = symbol;
   const width = textWidth(text, NODE_TEXT.size) + 6;
-  const boxFor = ([dx, dy]) => {
+  const getLabelBox = ([dx, dy]) => {
     const inset = dy === 0 ? -2 : radius / 2;
     const x = point.x + dx * (radius - inset + width / 2);
     return boxAt({ x, y: point.y + dy * (radius + 0.5 + NODE_LABEL_HEIGHT / 2) }, width, NODE_LABEL_HEIGHT);
   };
-  const clearSides = SIDES.filter((side) => !isCrossed(symbol, side));
-  return space.takeFirst(clearSides, boxFor) ?? space.takeFirst(SIDES, boxFor);
+  const preferredSides = symbol.type === 'source' ? SOURCE_SIDES : SIDES;
+  const clearSides = preferredSides.filter((side) => !isCrossed(symbol, side));
+  return space.takeFirst(clearSides, getLabelBox) ?? space.takeFirst(SIDES, getLabelBox);
 }
 
 const FROM_THE_MIDDLE = [0.5, 0.62, 0.38, 0.74, 0.26, 0.85, 0.15];
@@ -69,6 +72,10 @@ function placeBesideWire(wire, space, viewport, clearance) {
 export function placeLabels({ symbols, wires }, viewport, symbolRadius) {
   const space = createLabelSpace(viewport);
   for (const { point, radius } of symbols) space.take(boxAt(point, 2 * radius, 2 * radius));
+  // A label over a bend would hide the corner and its drag handle.
+  for (const bend of wires.flatMap((wire) => wire.points.slice(1, -1))) {
+    if (holds(viewport, bend)) space.take(boxAt(bend, BEND_CLEARANCE, BEND_CLEARANCE));
+  }
   for (const symbol of symbols) symbol.labelBox = placeNodeLabel(symbol, space);
   for (const wire of wires) wire.labelBox = placeOnWire(wire, space, viewport);
   for (const wire of wires) wire.labelBox ??= placeBesideWire(wire, space, viewport, symbolRadius + 0.5);

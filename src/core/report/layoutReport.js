@@ -4,7 +4,7 @@ import { wireTotals } from '../electrical/wireTotals.js';
 import { circuitBounds } from '../geometry/sheet.js';
 import { diagramShapes, frameDiagram } from './diagram.js';
 import { createFlow, MARGIN, rule, textLines, TYPE } from './flow.js';
-import { setMethod, setSignatureBox } from './method.js';
+import { addMethodSection } from './method.js';
 import { planOverlay, setOverlay } from './overlay.js';
 import { setTable } from './setTable.js';
 import { setHeader, setSummary } from './summary.js';
@@ -61,8 +61,7 @@ export function layoutReport(design, analysis, measure) {
     columns: totalColumns(analysis),
     rows: wireTotals(analysis),
   });
-  setMethod(flow, design, analysis);
-  setSignatureBox(flow);
+  addMethodSection(flow, design, analysis);
 
   setOverlay(flow, design, analysis, overlay);
 

@@ -1,12 +1,13 @@
 // The method, its assumptions, and the box for the preparer's signature.
-import { formatAmps, formatNumber, formatVolts } from '../../utils/numbers.js';
+import { formatAmps, formatNumber, formatVolts, sumOf } from '../../utils/numbers.js';
 import { segmentName } from '../circuit/tree.js';
 import { boxPath } from '../drawing/paths.js';
 import { LIMIT_PERCENT } from '../electrical/solve.js';
 import { leading, MARGIN, rule, textLines, TYPE } from './flow.js';
 
 const TOPIC_WIDTH = 76;
-const SIGNATURE_HEIGHT = 138;
+const TOPIC_GAP = 3;
+const SIGNATURE_HEIGHT = 130;
 const SEAL_WIDTH = 170;
 
 const PHASE_NOTE =
@@ -51,21 +52,12 @@ function topics(design, analysis) {
   };
 }
 
-export function setMethod(flow, design, analysis) {
-  flow.heading('Method and assumptions');
-  for (const [topic, text] of Object.entries(topics(design, analysis))) {
-    flow.needs(flow.wrap(text, flow.width - TOPIC_WIDTH, TYPE.body).length * leading(TYPE.body));
-    flow.add(...textLines([topic], MARGIN, flow.y, TYPE.strong));
-    flow.paragraph(text, TYPE.body, { indent: TOPIC_WIDTH, after: 3 });
-  }
-}
-
-export function setSignatureBox(flow) {
-  if (!flow.needs(SIGNATURE_HEIGHT + 8)) flow.y += 8;
+function addSignatureBox(flow) {
+  flow.y += TOPIC_GAP;
   const blankWidth = flow.width - SEAL_WIDTH - 24;
   const seal = { x: MARGIN + flow.width - SEAL_WIDTH, y: flow.y, width: SEAL_WIDTH, height: SIGNATURE_HEIGHT };
   const blanks = ['Prepared by', 'License number', 'Signature and date'].flatMap((label, index) => {
-    const y = flow.y + 38 + index * 44;
+    const y = flow.y + 36 + index * 41;
     return [rule(MARGIN, y, blankWidth, 'muted'), ...textLines([label], MARGIN, y + 2, TYPE.note)];
   });
   flow.add(
@@ -74,4 +66,17 @@ export function setSignatureBox(flow) {
     ...textLines(['Seal'], seal.x + 8, seal.y + 5, TYPE.note),
   );
   flow.y += SIGNATURE_HEIGHT;
+}
+
+/** Keeps the method and the signature box on one page, so the signature is next to the stated assumptions. */
+export function addMethodSection(flow, design, analysis) {
+  const entries = Object.entries(topics(design, analysis));
+  const measureEntry = ([, text]) =>
+    flow.wrap(text, flow.width - TOPIC_WIDTH, TYPE.body).length * leading(TYPE.body) + TOPIC_GAP;
+  flow.heading('Method and assumptions', sumOf(entries, measureEntry) + SIGNATURE_HEIGHT);
+  for (const [topic, text] of entries) {
+    flow.add(...textLines([topic], MARGIN, flow.y, TYPE.strong));
+    flow.paragraph(text, TYPE.body, { indent: TOPIC_WIDTH, after: TOPIC_GAP });
+  }
+  addSignatureBox(flow);
 }

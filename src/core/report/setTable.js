@@ -2,39 +2,41 @@ import { sumOf } from '../../utils/numbers.js';
 import { leading, MARGIN, rule, textLines, TYPE } from './flow.js';
 import { headingOf, markLegend } from './tables.js';
 
-const MARK_ROOM = 7;
-const ROW_PADDING = 2.75;
-const ROOMY_GAP = 6;
+const MARK_WIDTH = 7;
+const ROW_PADDING = 1.75;
+const MIN_COLUMN_GAP = 6;
 
 /** Names wrap, headings take two lines and type shrinks a little, in that order of need, until the table fits. */
 function fitColumns(flow, columns, rows) {
-  const attempt = (size, headingLinesOf) => {
+  const measureColumns = (size, getHeadingLines) => {
     const [body, head] = [TYPE.body, TYPE.strong].map((style) => ({ ...style, size }));
     const fitted = columns.map((column) => {
-      const heading = headingLinesOf(column);
+      const heading = getHeadingLines(column);
       const texts = new Set([...heading, ...rows.map(column.text)]);
-      return { ...column, heading, width: Math.max(...[...texts].map((text) => flow.measure(text, head))) };
+      // Some glyphs, such as "#", are wider at weight 400 than at 600.
+      const widths = [...texts].flatMap((text) => [flow.measure(text, head), flow.measure(text, body)]);
+      return { ...column, heading, width: Math.max(...widths) };
     });
-    return { body, head, fitted, spare: flow.width - sumOf(fitted, (column) => column.width + MARK_ROOM) };
+    return { body, head, fitted, freeWidth: flow.width - sumOf(fitted, (column) => column.width + MARK_WIDTH) };
   };
-  const roomy = attempt(TYPE.body.size, (column) => [headingOf(column)]);
-  const { body, head, fitted, spare } =
-    roomy.spare >= ROOMY_GAP * columns.length
-      ? roomy
-      : attempt(7.5, (column) => headingOf(column).split(/ (?=\(|ft$)/));
+  const fullSize = measureColumns(TYPE.body.size, (column) => [headingOf(column)]);
+  const { body, head, fitted, freeWidth } =
+    fullSize.freeWidth >= MIN_COLUMN_GAP * columns.length
+      ? fullSize
+      : measureColumns(7.5, (column) => headingOf(column).split(/ (?=\(|ft$)/));
 
   const names = fitted.filter((column) => column.wraps).sort((a, b) => a.width - b.width);
-  let roomForNames = sumOf(names, (column) => column.width) + Math.min(spare, 0);
+  let availableWidth = sumOf(names, (column) => column.width) + Math.min(freeWidth, 0);
   names.forEach((column, index) => {
-    column.width = Math.min(column.width, roomForNames / (names.length - index));
-    roomForNames -= column.width;
+    column.width = Math.min(column.width, availableWidth / (names.length - index));
+    availableWidth -= column.width;
   });
 
   let x = MARGIN;
   for (const column of fitted) {
     column.x = column.isNumber ? x + column.width : x;
     column.align = column.isNumber ? 'end' : 'start';
-    x += column.width + MARK_ROOM + Math.max(spare, 0) / (fitted.length - 1);
+    x += column.width + MARK_WIDTH + Math.max(freeWidth, 0) / (fitted.length - 1);
   }
   return { body, head, fitted };
 }

@@ -28,7 +28,7 @@ export function Results({ onShow, onSizeWires }) {
               <DropBadge of={analysis} />
               <LoadingBadge of={analysis} isAlwaysShown />
             </Row>
-            <Row wrap style={{ columnGap: isNarrow ? 16 : 40 }}>
+            <Row wrap style={isNarrow ? { justifyContent: 'space-between' } : { columnGap: 40 }}>
               {headlineFigures(analysis).map((figure) => (
                 <Figure key={figure.label} {...figure} />
               ))}

@@ -44,6 +44,9 @@ const RunCard = memo(function RunCard({ columns, run }) {
 export const RunCards = ({ label, columns, rows, keyOf, sort, onSort }) => (
   <>
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.sorts}>
+      <Text variant="label" color="muted">
+        Sort by
+      </Text>
       {[...columns].reverse().map(({ key, title }) => (
         <Tappable
           key={key}
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
   run: { paddingVertical: 8, borderTopColor: colors.line, borderTopWidth: 1 },
   name: { flex: 1 },
   figure: { flex: 1.2, textAlign: 'right' },
-  sorts: { gap: 8 },
+  sorts: { gap: 8, alignItems: 'center' },
   sort: { ...card, minHeight: TARGET, justifyContent: 'center', paddingHorizontal: 12 },
   sorted: { backgroundColor: colors.actionTint, borderColor: colors.action },
 });

@@ -43,7 +43,7 @@ function MoreOptions({ form }) {
         style={styles.more}
       />
       {isShown && (
-        <>
+        <Card>
           <PickerField
             label="Breaker"
             text={BREAKER_OPTIONS.find((option) => option.value === breaker.value).label}
@@ -57,7 +57,7 @@ function MoreOptions({ form }) {
             keypad="length"
             {...allowance}
           />
-        </>
+        </Card>
       )}
     </>
   );
@@ -96,6 +96,7 @@ export function ProjectForm({ form }) {
               </Field>
             </Card>
             {!isWide && <WireCard form={form} />}
+            <MoreOptions form={form} />
           </Stack>
         </Columns>
       </ScrollPage>
@@ -113,13 +114,12 @@ const WireCard = ({ form }) => (
   <Card title="Wire for new runs">
     <SegmentsField label="Material" options={MATERIAL_OPTIONS} {...form.chosen('defaultMaterial')} />
     <SegmentsField label="Size (AWG)" options={SIZE_OPTIONS} {...form.chosen('defaultAwg')} />
-    <MoreOptions form={form} />
   </Card>
 );
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'stretch' },
-  more: { alignSelf: 'flex-start', marginLeft: -12 },
+  more: { alignSelf: 'flex-start' },
   problem: { flex: 1 },
   save: { minWidth: 132 },
 });
