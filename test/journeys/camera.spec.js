@@ -87,6 +87,17 @@ test.describe('on a phone', () => {
     await expectPointInView(app, POINTS.P5);
   });
 
+  test('the tap that opens the bottom sheet does not also click it', async ({ app }) => {
+    await app.page.evaluate(() => {
+      window.clickCount = 0;
+      window.addEventListener('click', () => window.clickCount++, { capture: true });
+    });
+    await app.canvas.tapPoints(POINTS.P5);
+    await app.pressButton('Close');
+    await app.editor.waitFor({ state: 'detached' });
+    expect(await app.page.evaluate(() => window.clickCount)).toBe(1);
+  });
+
   test('the bottom sheet does not cover the Wire the rest preview', async ({ app }) => {
     await app.selectMenuItem('More', 'Wire the rest');
     await app.editor.waitFor();

@@ -1,7 +1,8 @@
 // Labels move aside, or drop out, before they overlap.
-import { boxAt, clipLine, holds } from '../geometry/boxes.js';
+import { boxAt, centreOf, clipLine, holds, overlap } from '../geometry/boxes.js';
 import { between, distance } from '../geometry/routes.js';
 import { createLabelSpace } from './labelSpace.js';
+import { linePath } from './paths.js';
 import { textWidth } from './textWidth.js';
 
 export const NODE_TEXT = { size: 12, weight: 600 };
@@ -10,6 +11,8 @@ export const PILL_HEIGHT = 19;
 const NODE_LABEL_HEIGHT = 14;
 const FAN_SIZE = 5;
 const BEND_CLEARANCE = 10;
+// In a denser view, callouts would fit only along the circuit's outer edge.
+const MAX_WIRES_FOR_CALLOUTS = 120;
 
 export const pillWidth = (text) => textWidth(text, WIRE_TEXT.size) + 12;
 
@@ -40,35 +43,50 @@ const FROM_THE_MIDDLE = [0.5, 0.62, 0.38, 0.74, 0.26, 0.85, 0.15];
 // Wires that leave one node are furthest apart at their far ends.
 const FROM_THE_FAR_END = [0.72, 0.8, 0.63, 0.87, 0.54, 0.45, 0.36, 0.27];
 
-function visiblePieces({ points }, viewport) {
+/** The parts of a wire's polyline inside `viewport`, as [start, end] pairs, longest first. */
+function getVisibleLines({ points }, viewport) {
   return points
     .slice(1)
     .map((point, index) => clipLine(points[index], point, viewport))
-    .filter((piece) => piece && distance(...piece) > PILL_HEIGHT)
+    .filter(Boolean)
     .sort((a, b) => distance(...b) - distance(...a));
 }
 
-function placeOnWire(wire, space, viewport) {
+function placeInlineLabel(wire, space, viewport) {
   const width = pillWidth(wire.text);
   const fractions = wire.siblingCount >= FAN_SIZE ? FROM_THE_FAR_END : FROM_THE_MIDDLE;
-  for (const [a, b] of visiblePieces(wire, viewport)) {
-    const box = space.takeFirst(fractions, (fraction) => boxAt(between(a, b, fraction), width, PILL_HEIGHT));
+  for (const [start, end] of getVisibleLines(wire, viewport)) {
+    if (distance(start, end) <= PILL_HEIGHT) break;
+    const box = space.takeFirst(fractions, (fraction) => boxAt(between(start, end, fraction), width, PILL_HEIGHT));
     if (box) return box;
   }
   return null;
 }
 
-/** Under or over a level run that is a little too short to hold its label between its two symbols. */
-function placeBesideWire(wire, space, viewport, clearance) {
+const intersectsWire = (box, wire) => overlap(box, wire.bounds) && getVisibleLines(wire, box).length > 0;
+
+/** For a wire too short for an inline label. Returns { labelBox, leaderPath } offset along its normal, or null. */
+function placeCallout(wire, { space, viewport, wires, symbolRadius }) {
+  const [line] = getVisibleLines(wire, viewport);
+  if (!line) return null;
+  const [start, end] = line;
+  const midpoint = between(start, end, 0.5);
+  const angle = Math.atan2(end.y - start.y, end.x - start.x);
+  const normal = { x: -Math.sin(angle), y: Math.cos(angle) };
   const width = pillWidth(wire.text);
-  const [[a, b] = []] = visiblePieces(wire, viewport);
-  if (!a || Math.abs(b.x - a.x) < width || Math.abs(b.y - a.y) > width / 3) return null;
-  const { x, y } = between(a, b, 0.5);
-  const offset = clearance + Math.abs(b.y - a.y) / 2 + PILL_HEIGHT / 2;
-  return space.takeFirst([offset, -offset], (dy) => boxAt({ x, y: y + dy }, width, PILL_HEIGHT));
+  const minOffset = symbolRadius + 1 + (Math.abs(normal.x) * width + Math.abs(normal.y) * PILL_HEIGHT) / 2;
+  const maxOffset = minOffset + NODE_LABEL_HEIGHT;
+
+  const boxes = [minOffset, -minOffset, maxOffset, -maxOffset]
+    .map((offset) =>
+      boxAt({ x: midpoint.x + normal.x * offset, y: midpoint.y + normal.y * offset }, width, PILL_HEIGHT),
+    )
+    .filter((box) => !wires.some((other) => intersectsWire(box, other)));
+  const labelBox = space.takeFirst(boxes, (box) => box);
+  return labelBox && { labelBox, leaderPath: linePath([midpoint, centreOf(labelBox)]) };
 }
 
-/** Sets `labelBox` on each symbol and wire, or leaves it null where there is no room. */
+/** Sets `labelBox` on each symbol and wire. It stays null when no candidate position is free. */
 export function placeLabels({ symbols, wires }, viewport, symbolRadius) {
   const space = createLabelSpace(viewport);
   for (const { point, radius } of symbols) space.take(boxAt(point, 2 * radius, 2 * radius));
@@ -77,6 +95,10 @@ export function placeLabels({ symbols, wires }, viewport, symbolRadius) {
     if (holds(viewport, bend)) space.take(boxAt(bend, BEND_CLEARANCE, BEND_CLEARANCE));
   }
   for (const symbol of symbols) symbol.labelBox = placeNodeLabel(symbol, space);
-  for (const wire of wires) wire.labelBox = placeOnWire(wire, space, viewport);
-  for (const wire of wires) wire.labelBox ??= placeBesideWire(wire, space, viewport, symbolRadius + 0.5);
+  for (const wire of wires) wire.labelBox = placeInlineLabel(wire, space, viewport);
+
+  if (wires.length > MAX_WIRES_FOR_CALLOUTS) return;
+  for (const wire of wires) {
+    if (!wire.labelBox) Object.assign(wire, placeCallout(wire, { space, viewport, wires, symbolRadius }));
+  }
 }

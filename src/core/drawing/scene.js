@@ -53,16 +53,19 @@ export function buildScene(design, analysis, view) {
   const wires = [];
   for (const run of runs) {
     const points = routeOf(design, run.segment).map((point) => toScreen(camera, point));
-    if (!overlap(inView, boxAround(points))) continue;
+    const bounds = boxAround(points);
+    if (!overlap(inView, bounds)) continue;
     symbols.get(run.from.id)?.neighbours.push(points[1]);
     symbols.get(run.to.id)?.neighbours.push(points.at(-2));
     wires.push({
       subject: run.segment,
       points,
+      bounds,
       d: linePath(points),
       text: wireText(run, analysis),
       siblingCount: branchesOf(design, run.from.id).length,
       labelBox: null,
+      leaderPath: '',
     });
   }
 

@@ -8,7 +8,7 @@ const BATCH = 32;
 
 export const WIRE_STYLES = {
   pass: { stroke: 'pass' },
-  fail: { stroke: 'fail', dash: [8, 5] },
+  fail: { stroke: 'fail', dash: [8, 5], thinDash: [5, 3] },
   incomplete: { stroke: 'muted' },
   unconnected: { stroke: 'unconnected', dash: [3, 3] },
 };
@@ -36,21 +36,30 @@ const byVerdict = (verdictOf, shapeOf) => (wires) =>
     ),
   }));
 
-export function wireShapes({ wires, symbolScale }, { runTo, wireOverloads }) {
-  const width = Math.max(3 * symbolScale, 1.5);
-  const dropVerdict = ({ subject }) => runTo.get(subject.toNodeId).verdict;
-  const labelVerdict = (wire) => (wireOverloads.has(wire.subject.id) ? 'fail' : dropVerdict(wire));
-  const line = (batch, style) => ({ d: joined(batch, routePath), width, ...style });
-  const pill = (batch, { stroke }) => ({
+export function createWireShapes({ wires, symbolScale }, { runTo, wireOverloads }) {
+  const strokeScale = Math.max(symbolScale, 0.5);
+  const width = 3 * strokeScale;
+  const getDropVerdict = ({ subject }) => runTo.get(subject.toNodeId).verdict;
+  const getLabelVerdict = (wire) => (wireOverloads.has(wire.subject.id) ? 'fail' : getDropVerdict(wire));
+  const createCasing = (batch) => [{ d: joined(batch, routePath), stroke: 'white', width: 2 * width }];
+  const createLine = (batch, { stroke, dash, thinDash = dash }) => ({
+    d: joined(batch, routePath),
+    stroke,
+    width,
+    dash: strokeScale < 1 ? thinDash : dash,
+  });
+  const createLeader = (batch) => [{ d: joined(batch, (wire) => wire.leaderPath), stroke: 'muted', width: 1 }];
+  const createPill = (batch, { stroke }) => ({
     d: joined(batch, (wire) => boxPath(wire.labelBox, PILL_HEIGHT / 2)),
     fill: 'white',
     stroke,
     width: 1,
   });
   return [
-    ...inBatches('casing', wires, (batch) => [line(batch, { stroke: 'white', width: 2 * width })]),
-    ...inBatches('wire', wires, byVerdict(dropVerdict, line)),
-    ...inBatches('pill', labelled(wires), byVerdict(labelVerdict, pill)),
+    ...inBatches('casing', wires, createCasing),
+    ...inBatches('leader', labelled(wires), createLeader),
+    ...inBatches('wire', wires, byVerdict(getDropVerdict, createLine)),
+    ...inBatches('pill', labelled(wires), byVerdict(getLabelVerdict, createPill)),
   ];
 }
 
@@ -72,4 +81,4 @@ export function markShapes({ symbols, wires, symbolScale }) {
   ];
 }
 
-export const sceneShapes = (scene, analysis) => [...wireShapes(scene, analysis), ...markShapes(scene)];
+export const sceneShapes = (scene, analysis) => [...createWireShapes(scene, analysis), ...markShapes(scene)];

@@ -22,11 +22,15 @@ export function glowShapes({ selection }, design, camera) {
   return d ? [{ key: 'glow', d, stroke: 'action', width: 15, opacity: 0.3 }] : [];
 }
 
-function ringShapes(node, camera, isDashed) {
+/** The ring around the parent or the selected node, dashed when `carried`. Drawn below symbols and labels. */
+export function createRingShapes({ selection, parentId, carried }, design, camera) {
+  const nodeId = selection?.kind === 'node' ? selection.id : parentId;
+  if (!nodeId) return [];
+  const node = nodeById(design, nodeId);
   const d = circlePath(toScreen(camera, node), SYMBOL_RADIUS[node.type] + 9);
   return [
     { key: 'halo', d, fill: 'action', opacity: 0.14 },
-    { key: 'haloRing', d, stroke: 'action', width: 2, dash: isDashed ? [4, 3] : undefined },
+    { key: 'haloRing', d, stroke: 'action', width: 2, dash: carried ? [4, 3] : undefined },
   ];
 }
 
@@ -52,12 +56,10 @@ const calibrationShapes = (points, camera) => [
   ...points.flatMap((point, index) => crosshairShapes(`point${index}`, toScreen(camera, point))),
 ];
 
-/** Goes over the drawing. */
-export function toolShapes({ selection, parentId, carried, points }, design, camera) {
-  if (parentId) return ringShapes(nodeById(design, parentId), camera, carried);
-  if (selection?.kind === 'node') return ringShapes(nodeById(design, selection.id), camera, false);
-  if (selection) return bendShapes(segmentById(design, selection.id), selection.bendIndex, camera);
-  return calibrationShapes(points, camera);
+/** The selected segment's bends, or the calibration points. Drawn above symbols and labels. */
+export function createHandleShapes({ selection, points }, design, camera) {
+  if (selection?.kind !== 'segment') return calibrationShapes(points, camera);
+  return bendShapes(segmentById(design, selection.id), selection.bendIndex, camera);
 }
 
 function captionShapes(text, near, viewport, fill) {

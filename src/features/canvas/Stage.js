@@ -35,9 +35,14 @@ export function Stage({ view, gestures }) {
 
   const revealFocus = useEffectEvent(() => {
     const focus = focusOf(tools, design, view);
-    if (focus) view.reveal(focus);
+    if (focus) view.revealPoint(focus);
   });
   useEffect(() => revealFocus(), [tools.selection, viewport]);
+
+  const isPreviewingLayout = tools.tool === 'wireRest';
+  useEffect(() => {
+    if (isPreviewingLayout) view.revealCircuit();
+  }, [isPreviewingLayout, view, viewport]);
 
   const shownPlan = useRef(design.plan);
   useEffect(() => {

@@ -1,13 +1,18 @@
 // The canvas's camera. While it moves, the drawing is slid and scaled as it is; once it rests, it is drawn again.
-import { centreOf, grown, holds } from '../../core/geometry/boxes.js';
-import { aimedAt, panned, stepInto, toPlan, toScreen, zoomedAbout } from '../../core/geometry/camera.js';
+import { centreOf, encloses, grown } from '../../core/geometry/boxes.js';
+import { aimedAt, boxToScreen, panned, stepInto, toPlan, toScreen, zoomedAbout } from '../../core/geometry/camera.js';
 import { distance } from '../../core/geometry/routes.js';
+import { circuitBounds } from '../../core/geometry/sheet.js';
 import { circuitView, openingView, sheetView } from '../../core/geometry/views.js';
 import { createSignal } from '../../components/signal.js';
 
 const REST_MS = 120;
 // The hint bar floats over the top of the canvas, and the zoom controls over its bottom.
 const INSET = { top: 72, side: 20, bottom: 48 };
+const COMPACT_INSET = { top: 56, side: 12, bottom: 4 };
+const REVEAL_MARGIN = 16;
+
+export const COMPACT_VIEWPORT_HEIGHT = 380;
 
 /** A long gesture is redrawn on the way, before the edge of the old drawing shows too much. */
 function hasDrifted(camera, drawn, size) {
@@ -22,9 +27,9 @@ export function createView(getDesign) {
   const viewport = createSignal();
   let restTimer = null;
 
-  function frame() {
+  function getFrame() {
     const { width, height } = viewport.get();
-    const { top, side, bottom } = INSET;
+    const { top, side, bottom } = height < COMPACT_VIEWPORT_HEIGHT ? COMPACT_INSET : INSET;
     return { x: side, y: top, width: width - 2 * side, height: Math.max(height - top - bottom, 1) };
   }
 
@@ -47,9 +52,10 @@ export function createView(getDesign) {
     viewport,
     centre: () => centreOf(viewport.get()),
     panBy: (dx, dy) => moveTo(panned(camera.get(), dx, dy)),
-    zoomAbout: (place, factor) => moveTo(zoomedAbout(camera.get(), place, factor)),
+    applyPinch: (from, to, factor) =>
+      moveTo(zoomedAbout(panned(camera.get(), to.x - from.x, to.y - from.y), to, factor)),
     zoomBy: (factor) => jumpTo(zoomedAbout(camera.get(), centreOf(viewport.get()), factor)),
-    showSheet: () => jumpTo(sheetView(getDesign(), frame())),
+    showSheet: () => jumpTo(sheetView(getDesign(), getFrame())),
 
     /** The drawing stays where it is when an editor takes some of the room. A hidden screen measures zero. */
     resize({ width, height }) {
@@ -58,24 +64,31 @@ export function createView(getDesign) {
       viewport.set({ x: 0, y: 0, width, height });
       const hasTurned =
         old && old.width !== width && old.height !== height && old.width > old.height !== width > height;
-      if (!old || hasTurned) jumpTo(openingView(getDesign(), frame()));
+      if (!old || hasTurned) jumpTo(openingView(getDesign(), getFrame()));
     },
 
     /** Frames the circuit, or the whole sheet if the circuit is framed already. */
     fit() {
-      const circuit = circuitView(getDesign(), frame());
+      const circuit = circuitView(getDesign(), getFrame());
       const isFramed = circuit.zoom === camera.get().zoom && distance(circuit, camera.get()) < 1;
-      jumpTo(isFramed ? sheetView(getDesign(), frame()) : circuit);
+      jumpTo(isFramed ? sheetView(getDesign(), getFrame()) : circuit);
     },
 
-    /** Moves only if the point is out of sight: a little if it is near, and otherwise to centre it. */
-    reveal(point) {
-      const place = toScreen(camera.get(), point);
-      if (holds(grown(viewport.get(), -16), place)) return;
-      const { width, height } = frame();
-      const { dx, dy } = stepInto(grown(frame(), -Math.min(width, height) / 4), place);
-      const isNear = Math.abs(dx) < width / 2 && Math.abs(dy) < height / 2;
-      jumpTo(isNear ? panned(camera.get(), dx, dy) : aimedAt(point, centreOf(frame()), camera.get().zoom));
+    /** Pans only along the axes on which `point` is outside the viewport, or centres a distant point. */
+    revealPoint(point) {
+      const position = toScreen(camera.get(), point);
+      const overflow = stepInto(grown(viewport.get(), -REVEAL_MARGIN), position);
+      if (overflow.dx === 0 && overflow.dy === 0) return;
+      const frame = getFrame();
+      const { dx, dy } = stepInto(grown(frame, -Math.min(frame.width, frame.height) / 4), position);
+      if (Math.abs(dx) > frame.width) jumpTo(aimedAt(point, centreOf(frame), camera.get().zoom));
+      else jumpTo(panned(camera.get(), overflow.dx === 0 ? 0 : dx, overflow.dy === 0 ? 0 : dy));
+    },
+
+    /** Frames the circuit if part of it is outside the viewport. */
+    revealCircuit() {
+      const bounds = boxToScreen(camera.get(), circuitBounds(getDesign()));
+      if (!encloses(grown(viewport.get(), -REVEAL_MARGIN), bounds)) jumpTo(circuitView(getDesign(), getFrame()));
     },
   };
 }

@@ -8,17 +8,20 @@ import { Tooltip } from '../../../components/Tooltip.js';
 import { scaleBar } from '../../../core/geometry/scale.js';
 import { selectDesign } from '../../designs/index.js';
 import { useSignal } from '../../../components/signal.js';
+import { COMPACT_VIEWPORT_HEIGHT } from '../createView.js';
 
 export const ZOOM_STEP = 1.5;
-const LEAST_CANVAS_HEIGHT = 280;
+const COMPACT_VIEWPORT_WIDTH = 520;
 
 export function ZoomControls({ view }) {
-  const { isNarrow } = useLayout();
+  const { isWide } = useLayout();
   const feetPerUnit = useSelector((state) => selectDesign(state).project.feetPerUnit);
   const { zoom } = useSignal(view.drawnCamera);
-  if (useSignal(view.viewport).height < LEAST_CANVAS_HEIGHT && isNarrow) return null;
+  const { width, height } = useSignal(view.viewport);
+  // Next to an open editor on a phone, the controls would cover much of the drawing.
+  if (width < COMPACT_VIEWPORT_WIDTH && height < COMPACT_VIEWPORT_HEIGHT) return null;
 
-  const bar = feetPerUnit && scaleBar(feetPerUnit, zoom, isNarrow ? 64 : 110);
+  const bar = feetPerUnit && scaleBar(feetPerUnit, zoom, isWide ? 110 : 64);
   const buttons = [
     ['Zoom out', '−', 'minus', () => view.zoomBy(1 / ZOOM_STEP)],
     ['Zoom in', '+', 'plus', () => view.zoomBy(ZOOM_STEP)],

@@ -40,15 +40,22 @@ export function GestureSurface({ gestures, view, viewport }) {
   const isAiming = useSelector((state) => !['select', 'wireRest'].includes(selectTools(state).tool));
   const [hasKeyboardFocus, setKeyboardFocus] = useState(false);
 
-  const placeOf = (event) => ({ x: event.offsetX, y: event.offsetY });
+  const getPosition = (event) => ({ x: event.offsetX, y: event.offsetY });
   useDomEvent(surface, 'wheel', (event) => {
     event.preventDefault();
-    const place = placeOf(event);
-    gestures.pinch(place, place, wheelZoom(event));
+    const position = getPosition(event);
+    gestures.pinch(position, position, wheelZoom(event));
   });
-  useDomEvent(surface, 'pointermove', (event) => event.buttons === 0 && gestures.hover(placeOf(event)));
+  useDomEvent(surface, 'pointermove', (event) => event.buttons === 0 && gestures.hover(getPosition(event)));
   useDomEvent(surface, 'pointerleave', () => gestures.hover(null));
-  useDomEvent(surface, 'pointerdown', () => setKeyboardFocus(false));
+  // Without this, the browser's synthetic click after a tap can land on the editor that the tap has just opened.
+  useDomEvent(surface, 'touchstart', (event) => event.cancelable && event.preventDefault());
+  useDomEvent(surface, 'pointerdown', (event) => {
+    // Suppresses the compatibility mousemove that would follow each pointermove, and also the default focus change.
+    event.preventDefault();
+    surface.current.focus();
+    setKeyboardFocus(false);
+  });
   useDomEvent(surface, 'keyup', ({ key }) => key === 'Tab' && setKeyboardFocus(true));
   useDomEvent(surface, 'blur', () => setKeyboardFocus(false));
   useDomEvent(surface, 'keydown', ({ key }) => key === 'Enter' && hasKeyboardFocus && gestures.tap(view.centre()));

@@ -111,8 +111,7 @@ export function createGestures({ dispatch, getState }, view) {
 
     pinch(from, to, factor) {
       preview.set(null);
-      view.panBy(to.x - from.x, to.y - from.y);
-      view.zoomAbout(to, factor);
+      view.applyPinch(from, to, factor);
     },
 
     /** Previews what a click here would do. Null when the mouse leaves. */

@@ -15,9 +15,15 @@ export const layerStyle = StyleSheet.create({
   },
 }).layer;
 
-/** Always the size of the viewport, since Android backs each drawing with a bitmap. */
-export const Layer = ({ shapes, viewport }) => (
-  <View style={layerStyle}>
-    <Drawing shapes={shapes} width={viewport.width} height={viewport.height} />
-  </View>
-);
+// Stops a redraw from invalidating the layout of the page around the layer.
+const WEB_CONTAINMENT = { contain: 'size layout' };
+
+/** Android backs each Svg with a bitmap, so a layer is the size of `viewport`, and is unmounted while empty. */
+export function Layer({ shapes, viewport }) {
+  if (shapes.length === 0) return null;
+  return (
+    <View style={[layerStyle, IS_WEB && WEB_CONTAINMENT]}>
+      <Drawing shapes={shapes} width={viewport.width} height={viewport.height} />
+    </View>
+  );
+}

@@ -1,6 +1,6 @@
 import { buildScene } from '../../../core/drawing/scene.js';
-import { markShapes, wireShapes } from '../../../core/drawing/sceneShapes.js';
-import { previewShapes, toolShapes } from '../../../core/drawing/toolShapes.js';
+import { createWireShapes, markShapes } from '../../../core/drawing/sceneShapes.js';
+import { createHandleShapes, createRingShapes, previewShapes } from '../../../core/drawing/toolShapes.js';
 import { nodeById } from '../../../core/circuit/tree.js';
 import { isMovedBy } from '../../../core/tools/drags.js';
 import { useSignal } from '../../../components/signal.js';
@@ -14,7 +14,7 @@ function draggedShapes(draft, analysis, moving, view) {
   const symbols = scene.symbols.map((symbol) =>
     isMovedBy(moving, symbol.subject) ? symbol : { ...symbol, labelBox: null },
   );
-  return [...wireShapes(scene, analysis), ...markShapes({ ...scene, symbols })];
+  return [...createWireShapes(scene, analysis), ...markShapes({ ...scene, symbols })];
 }
 
 /** What follows the pointer: a dragged node or bend with its wires, or the preview of a wire. */
@@ -28,8 +28,9 @@ export function LiveLayer({ tools, scene, moving, viewport, view, signals }) {
   if (moving && analysis) {
     const { symbolScale } = scene;
     shapes.push(
+      ...createRingShapes(tools, draft, camera),
       ...draggedShapes(draft, analysis, moving, { camera, viewport, symbolScale }),
-      ...toolShapes(tools, draft, camera),
+      ...createHandleShapes(tools, draft, camera),
     );
   }
   return <Layer shapes={shapes} viewport={viewport} />;

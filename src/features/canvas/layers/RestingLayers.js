@@ -2,13 +2,13 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { gridShapes } from '../../../core/drawing/grid.js';
-import { markShapes, wireShapes } from '../../../core/drawing/sceneShapes.js';
-import { glowShapes, toolShapes } from '../../../core/drawing/toolShapes.js';
+import { createWireShapes, markShapes } from '../../../core/drawing/sceneShapes.js';
+import { createHandleShapes, createRingShapes, glowShapes } from '../../../core/drawing/toolShapes.js';
 import { isMovedBy } from '../../../core/tools/drags.js';
 import { Layer, layerStyle } from './Layer.js';
 import { PlanLayer } from './PlanLayer.js';
 
-const NOTHING = [];
+const NO_SHAPES = [];
 
 /**
  * Slides and scales what was drawn for `drawn` to where the live camera would put it. The outer view applies the
@@ -42,10 +42,10 @@ function byVerdicts(draftAnalysis) {
   };
 }
 
-function WireLayer({ scene, analysis, draftAnalysis, glow, viewport }) {
+function WireLayer({ scene, analysis, draftAnalysis, highlights, viewport }) {
   const getColouring = useMemo(() => byVerdicts(draftAnalysis), [draftAnalysis]);
   const colouring = useSyncExternalStore(draftAnalysis.subscribe, getColouring) ?? analysis;
-  const shapes = useMemo(() => [...glow, ...wireShapes(scene, colouring)], [glow, scene, colouring]);
+  const shapes = useMemo(() => [...highlights, ...createWireShapes(scene, colouring)], [highlights, scene, colouring]);
   return <Layer shapes={shapes} viewport={viewport} />;
 }
 
@@ -57,7 +57,10 @@ export function RestingLayers({ design, analysis, tools, scene, moving, camera, 
     return moving ? { ...scene, symbols: still(scene.symbols), wires: still(scene.wires) } : scene;
   }, [scene, moving]);
   const grid = useMemo(() => gridShapes(camera, viewport, project.feetPerUnit), [camera, viewport, project]);
-  const glow = useMemo(() => (moving ? NOTHING : glowShapes(tools, design, camera)), [moving, tools, design, camera]);
+  const highlights = useMemo(
+    () => (moving ? NO_SHAPES : [...glowShapes(tools, design, camera), ...createRingShapes(tools, design, camera)]),
+    [moving, tools, design, camera],
+  );
   const marks = useMemo(() => markShapes(resting), [resting]);
 
   return (
@@ -67,11 +70,11 @@ export function RestingLayers({ design, analysis, tools, scene, moving, camera, 
         scene={resting}
         analysis={analysis}
         draftAnalysis={signals.draftAnalysis}
-        glow={glow}
+        highlights={highlights}
         viewport={viewport}
       />
       <Layer shapes={marks} viewport={viewport} />
-      <Layer shapes={moving ? NOTHING : toolShapes(tools, design, camera)} viewport={viewport} />
+      <Layer shapes={moving ? NO_SHAPES : createHandleShapes(tools, design, camera)} viewport={viewport} />
     </CameraView>
   );
 }
