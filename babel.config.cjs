@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Paper's plugin leaves its unused components out of the bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Paper's plugin excludes its unused components from the bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, which has no import().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

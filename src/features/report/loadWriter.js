@@ -1,7 +1,6 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-
-export function loadWriter() {
-  // fontkit asks for ascii and utf-16be as it loads, and a phone's own decoder knows only UTF-8.
+export async function loadWriter() {
+  // fontkit constructs TextDecoder for "ascii" and "utf-16be", and Expo's polyfill supports only UTF-8.
+  const { TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
   globalThis.TextDecoder = TextDecoder;
   return import('./writeReport.js');
 }
