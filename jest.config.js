@@ -1,10 +1,10 @@
 const NEEDS_TRANSFORM =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|immer|react-redux|@reduxjs|@exodus';
 
-const phone = (platform) => ({
+const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/phone/*.test.js'],
+  testMatch: ['<rootDir>/test/phone/*.test.js', `<rootDir>/test/phone/${platform}/*.test.js`],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
@@ -20,7 +20,7 @@ export default {
       testPathIgnorePatterns: ['<rootDir>/test/phone/'],
       transform: { '\\.js$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
     },
-    phone('ios'),
-    phone('android'),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -14,12 +14,13 @@ const KINDS = {
   caution: { mode: 'outlined', fill: 'white', ink: 'fail', border: 'line' },
   onInk: { mode: 'outlined', ink: 'white', border: 'muted' },
   link: { mode: 'text', ink: 'action' },
+  toastAction: { mode: 'text', ink: 'lamp' },
 };
 
 /** `isListed` is for a column of actions, whose labels line up on the left. */
 export function Button({ label, kind = 'plain', icon, isBusy, isListed, onPress, style, ...props }) {
   const { mode, fill, ink, border } = KINDS[kind];
-  const padding = kind === 'link' ? 8 : 16;
+  const padding = mode === 'text' ? 8 : 16;
   return (
     <PaperButton
       mode={mode}

@@ -15,26 +15,27 @@ const WIDTH = 248;
 export function Menu({ label, color, items }) {
   const button = useRef(null);
   const [anchor, setAnchor] = useState(null);
-  const open = () =>
-    button.current.measureInWindow((x, y, width, height) => setAnchor({ x: x + width - WIDTH, y: y + height }));
-  const close = () => setAnchor(null);
-  const choose = (item) => {
-    close();
+  // Paper right-aligns the menu to `anchor` when it does not fit to the right of it.
+  const openMenu = () =>
+    button.current.measureInWindow((x, y, width, height) => setAnchor({ x: x + width, y: y + height }));
+  const closeMenu = () => setAnchor(null);
+  const selectItem = (item) => {
+    closeMenu();
     item.onPress();
   };
   return (
     <View ref={button} collapsable={false}>
-      <IconButton icon="dots-vertical" label={label} color={color} aria-haspopup="menu" onPress={open} />
+      <IconButton icon="dots-vertical" label={label} color={color} aria-haspopup="menu" onPress={openMenu} />
       {/* Paper's menu can stop opening if it stays mounted while closed. */}
       {anchor && (
-        <PaperMenu visible anchor={anchor} onDismiss={close} contentStyle={styles.menu}>
-          <Overlay role="menu" aria-label={label} onClose={close}>
+        <PaperMenu visible anchor={anchor} onDismiss={closeMenu} contentStyle={styles.menu}>
+          <Overlay role="menu" aria-label={label} onClose={closeMenu}>
             {items.filter(Boolean).map((item) => (
               <Tappable
                 key={item.label}
                 role="menuitem"
                 disabled={item.disabled}
-                onPress={() => choose(item)}
+                onPress={() => selectItem(item)}
                 style={[styles.item, item.disabled && styles.disabled]}
               >
                 <Row gap={12}>

@@ -24,3 +24,24 @@ for (const deviceName of ['phone', 'desktop']) {
     }
   });
 }
+
+for (const [deviceName, device] of Object.entries(DEVICES)) {
+  test.describe(deviceName, () => {
+    test.use(device);
+
+    test('the More menu is entirely inside the viewport', async ({ app }) => {
+      await app.createProject();
+      await app.pressButton('More');
+      // A trial click waits until the opening animation has finished.
+      await app.getControl('menuitem', 'Project Setup').click({ trial: true });
+      await expect(app.page.getByRole('menu')).toBeInViewport({ ratio: 1 });
+    });
+
+    test('Save scrolls an invalid field into view', async ({ app }) => {
+      await app.pressButton('New');
+      await app.selectRadio('#10');
+      await app.pressButton('Save');
+      await expect(app.page.getByRole('alert')).toBeInViewport();
+    });
+  });
+}

@@ -3,6 +3,16 @@ import { CHAIN_WIRES, createPartlyWiredDesign, POINTS } from './testDesigns.js';
 
 const IDLE_HINT = 'Tap the node that feeds';
 
+test('closing the design dismisses a toast that offers an edit', async ({ app }) => {
+  await app.openDesign(createPartlyWiredDesign());
+  await app.pressButton('Connect');
+  await app.canvas.tapPoints(POINTS.source, POINTS.P2);
+  await app.toast.waitFor();
+  await app.pressButton('Back');
+  // Shorter than the toast's own duration.
+  await expect(app.toast).toBeHidden({ timeout: 4000 });
+});
+
 describeForEachInput(() => {
   test.beforeEach(async ({ app }) => {
     await app.openDesign(createPartlyWiredDesign());

@@ -4,7 +4,6 @@ import {
   createPasswordProtectedPlan,
   createPlainPlan,
   createTwoPagePlan,
-  MARKER_RGB,
   PLAN_VARIANTS,
 } from '../support/planPdfs.js';
 import { expect, test } from './fixtures.js';

@@ -39,9 +39,9 @@ function placeNodeLabel(symbol, space) {
   return space.takeFirst(clearSides, getLabelBox) ?? space.takeFirst(SIDES, getLabelBox);
 }
 
-const FROM_THE_MIDDLE = [0.5, 0.62, 0.38, 0.74, 0.26, 0.85, 0.15];
+const LABEL_FRACTIONS = [0.5, 0.62, 0.38, 0.74, 0.26, 0.85, 0.15];
 // Wires that leave one node are furthest apart at their far ends.
-const FROM_THE_FAR_END = [0.72, 0.8, 0.63, 0.87, 0.54, 0.45, 0.36, 0.27];
+const FAN_LABEL_FRACTIONS = [0.93, 0.87, 0.8, 0.72, 0.63, 0.54, 0.45, 0.36, 0.27];
 
 /** The parts of a wire's polyline inside `viewport`, as [start, end] pairs, longest first. */
 function getVisibleLines({ points }, viewport) {
@@ -54,7 +54,7 @@ function getVisibleLines({ points }, viewport) {
 
 function placeInlineLabel(wire, space, viewport) {
   const width = pillWidth(wire.text);
-  const fractions = wire.siblingCount >= FAN_SIZE ? FROM_THE_FAR_END : FROM_THE_MIDDLE;
+  const fractions = wire.siblingCount >= FAN_SIZE ? FAN_LABEL_FRACTIONS : LABEL_FRACTIONS;
   for (const [start, end] of getVisibleLines(wire, viewport)) {
     if (distance(start, end) <= PILL_HEIGHT) break;
     const box = space.takeFirst(fractions, (fraction) => boxAt(between(start, end, fraction), width, PILL_HEIGHT));

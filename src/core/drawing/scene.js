@@ -2,6 +2,7 @@
 import { formatFeet } from '../../utils/numbers.js';
 import { branchesOf } from '../circuit/tree.js';
 import { phaseNameOf } from '../electrical/analyse.js';
+import { OVERLOAD_SIGN } from '../electrical/loading.js';
 import { boxAround, grown, holds, overlap } from '../geometry/boxes.js';
 import { toScreen } from '../geometry/camera.js';
 import { routeOf } from '../geometry/lengths.js';
@@ -17,10 +18,11 @@ function symbolScaleFor(design, { zoom }) {
   return spacing >= 20 ? 0.6 : 0.35;
 }
 
-function wireText({ segment, lengthFt }, analysis) {
+function formatWireLabel({ segment, lengthFt }, analysis) {
   const length = lengthFt === null ? 'uncalibrated' : formatFeet(lengthFt, lengthFt < 9.95 ? 1 : 0);
   const material = segment.material === 'Cu' ? '' : ` ${segment.material}`;
-  return `${length} · #${segment.awg}${material}${analysis.wireOverloads.has(segment.id) ? ' · overloaded' : ''}`;
+  const overload = analysis.wireOverloads.has(segment.id) ? ` ${OVERLOAD_SIGN}` : '';
+  return `${length} · #${segment.awg}${material}${overload}`;
 }
 
 /**
@@ -62,7 +64,7 @@ export function buildScene(design, analysis, view) {
       points,
       bounds,
       d: linePath(points),
-      text: wireText(run, analysis),
+      text: formatWireLabel(run, analysis),
       siblingCount: branchesOf(design, run.from.id).length,
       labelBox: null,
       leaderPath: '',

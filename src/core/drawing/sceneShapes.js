@@ -38,10 +38,10 @@ const byVerdict = (verdictOf, shapeOf) => (wires) =>
 
 export function createWireShapes({ wires, symbolScale }, { runTo, wireOverloads }) {
   const strokeScale = Math.max(symbolScale, 0.5);
-  const width = 3 * strokeScale;
+  const width = 3.5 * strokeScale;
   const getDropVerdict = ({ subject }) => runTo.get(subject.toNodeId).verdict;
   const getLabelVerdict = (wire) => (wireOverloads.has(wire.subject.id) ? 'fail' : getDropVerdict(wire));
-  const createCasing = (batch) => [{ d: joined(batch, routePath), stroke: 'white', width: 2 * width }];
+  const createCasing = (batch) => [{ d: joined(batch, routePath), stroke: 'white', width: 8 * strokeScale }];
   const createLine = (batch, { stroke, dash, thinDash = dash }) => ({
     d: joined(batch, routePath),
     stroke,

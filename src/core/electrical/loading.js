@@ -2,6 +2,9 @@
 import { formatAmps } from '../../utils/numbers.js';
 import { ampacity, BREAKER_SIZES, largestBreaker, wireName } from './tables.js';
 
+/** Marks an overloaded segment in labels and tables. */
+export const OVERLOAD_SIGN = '†';
+
 const CONTINUOUS_FACTOR = 1.25;
 const SMALLEST_USUAL_BREAKER = 20;
 

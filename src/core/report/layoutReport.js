@@ -12,22 +12,25 @@ import { poleColumns, segmentColumns, totalColumns, TOTALS_NOTE } from './tables
 
 const DIAGRAM_HEIGHTS = [250, 330, 420];
 const DIAGRAM_MARGIN_PIXELS = 42;
+// The segment table's heading and first rows, which belong on page 1.
+const TABLE_START_HEIGHT = 120;
 
 export const reportFileName = ({ name, circuitNumber }) => fileNameFrom([name, circuitNumber, 'Voltage drop'], 'pdf');
 
-function setLayoutDiagram(flow, design, analysis, overlay) {
+function addLayoutDiagram(flow, design, analysis, overlay) {
   flow.heading('Circuit layout', DIAGRAM_HEIGHTS[0]);
+  const maxHeight = Math.max(flow.remaining() - TABLE_START_HEIGHT, DIAGRAM_HEIGHTS[0] - 20);
   const diagrams = DIAGRAM_HEIGHTS.map((height) => {
-    const box = { x: MARGIN, y: flow.y, width: flow.width, height: Math.min(height, flow.remaining() - 20) };
+    const box = { x: MARGIN, y: flow.y, width: flow.width, height: Math.min(height, maxHeight) };
     return frameDiagram(design, analysis, { box, bounds: circuitBounds(design), margin: DIAGRAM_MARGIN_PIXELS });
   });
-  // A taller box is worth its room only if it shows more.
+  // A taller box is used only if it fits more labels.
   const diagram = diagrams.reduce((best, taller) => (taller.labelled.size > best.labelled.size ? taller : best));
   flow.add(...diagramShapes(diagram, analysis));
   flow.y += diagram.box.height + 4;
   if (diagram.isFullyLabelled) return;
-  const where = overlay.parts.length > 0 ? 'enlarged parts at the end' : 'site plan overlay, on the last page';
-  flow.paragraph(`Overview. Every node and run is labeled on the ${where}.`, TYPE.note);
+  const location = overlay.parts.length > 0 ? 'enlarged parts at the end' : 'site plan overlay, on the last page';
+  flow.paragraph(`Overview. Every node and run is labeled on the ${location}.`, TYPE.note);
 }
 
 function footerShapes({ width, height }, formula, pageText) {
@@ -49,7 +52,7 @@ export function layoutReport(design, analysis, measure) {
 
   setHeader(flow, design.project);
   setSummary(flow, design, analysis);
-  setLayoutDiagram(flow, design, analysis, overlay);
+  addLayoutDiagram(flow, design, analysis, overlay);
   setTable(flow, { title: 'Segments', columns: segmentColumns(analysis, { withWorking: true }), rows: analysis.runs });
 
   if (flow.pages.length === 1) flow.newPage();

@@ -2,6 +2,7 @@
 import { leastBy } from '../../utils/numbers.js';
 import { boxPath, centredText } from '../drawing/paths.js';
 import { NODE_TEXT } from '../drawing/placeLabels.js';
+import { OVERLOAD_SIGN } from '../electrical/loading.js';
 import { boxAt, centreOf, grown } from '../geometry/boxes.js';
 import { boxToScreen } from '../geometry/camera.js';
 import { drawingScale } from '../geometry/scale.js';
@@ -15,10 +16,10 @@ const MARGIN_PIXELS = 70;
 // A small circuit keeps some of the site around it, unless its labels need the room.
 const ZOOM_WITH_SURROUNDINGS = 2.5;
 
-function captionOf({ plan, project: { feetPerUnit } }) {
+function describePlan({ plan, project: { feetPerUnit } }) {
   if (!plan) return 'No site plan imported';
   const scale = feetPerUnit === null ? '' : `. Calibrated at ${drawingScale(feetPerUnit)} on that sheet`;
-  return `${plan.fileName}, page ${plan.pageIndex + 1}${scale}.`;
+  return `${plan.fileName}, page ${plan.pageIndex + 1}${scale}`;
 }
 
 function boxOn(flow, size, caption) {
@@ -29,15 +30,20 @@ function boxOn(flow, size, caption) {
 
 /** Chooses the orientation and the parts: { size, caption, whole, parts }. */
 export function planOverlay(flow, design, analysis) {
-  const caption = captionOf(design);
+  const overloadNote = analysis.wireOverloads.size > 0 ? `. Runs marked ${OVERLOAD_SIGN} are overloaded` : '';
+  const caption = describePlan(design) + overloadNote;
   const bounds = circuitBounds(design);
-  const framed = (size, view) =>
+  const createDiagram = (size, view) =>
     frameDiagram(design, analysis, { box: boxOn(flow, size, caption), bounds, margin: MARGIN_PIXELS, ...view });
-  const size = leastBy([LANDSCAPE, PORTRAIT], (each) => -framed(each, { isUnlabelled: true }).camera.zoom);
-  const whole = [framed(size, { mostZoom: ZOOM_WITH_SURROUNDINGS }), framed(size)].find((each) => each.isFullyLabelled);
+  const size = leastBy([LANDSCAPE, PORTRAIT], (each) => -createDiagram(each, { isUnlabelled: true }).camera.zoom);
+  const whole = [createDiagram(size, { mostZoom: ZOOM_WITH_SURROUNDINGS }), createDiagram(size)].find(
+    (each) => each.isFullyLabelled,
+  );
   if (whole) return { size, caption, whole, parts: [] };
-  const overview = framed(size, { isUnlabelled: true });
-  return { size, caption, whole: overview, parts: enlargedParts(design, analysis, overview.box) };
+  const overview = createDiagram(size, { isUnlabelled: true });
+  const parts = enlargedParts(design, analysis, overview.box);
+  if (parts.length === 1) return { size, caption, whole: parts[0], parts: [] };
+  return { size, caption, whole: overview, parts };
 }
 
 function partOutlines({ camera }, parts) {

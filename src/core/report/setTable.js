@@ -2,7 +2,7 @@ import { sumOf } from '../../utils/numbers.js';
 import { leading, MARGIN, rule, textLines, TYPE } from './flow.js';
 import { headingOf, markLegend } from './tables.js';
 
-const MARK_WIDTH = 7;
+const MARK_WIDTH = 10;
 const ROW_PADDING = 1.75;
 const MIN_COLUMN_GAP = 6;
 

@@ -4,13 +4,14 @@ import { formatAmps, formatNumber, formatPercent, formatVA, formatVolts, sumOf, 
 import { countOf } from '../../utils/text.js';
 import { fixtureVA } from '../circuit/nodeEdits.js';
 import { phaseNameOf } from '../electrical/analyse.js';
+import { OVERLOAD_SIGN } from '../electrical/loading.js';
 import { LIMIT_PERCENT } from '../electrical/solve.js';
 import { supplyName } from '../electrical/wirings.js';
 
 export const MARKS = {
   worstPath: { sign: '•', meaning: 'path to the worst case' },
   manual: { sign: '*', meaning: 'manual length' },
-  overloaded: { sign: '†', meaning: 'overloaded', isFailure: true },
+  overloaded: { sign: OVERLOAD_SIGN, meaning: 'overloaded', isFailure: true },
   overLimit: { sign: '!', meaning: `over ${LIMIT_PERCENT}%`, isFailure: true },
 };
 

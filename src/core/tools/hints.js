@@ -1,7 +1,8 @@
 // What the next tap does. A hint is { text, name?, suggests? }: `name` ends the text and `suggests` is a tool.
-import { labelOf } from '../circuit/tree.js';
+import { labelOf, sourceOf } from '../circuit/tree.js';
+import { OVERLOAD_SIGN } from '../electrical/loading.js';
 
-function nextStep(design, { poles, gaps, totalVA, verdict, loadingVerdict }) {
+function getNextStepHint(design, { poles, gaps, totalVA, verdict, breakerOverload, wireOverloads }) {
   const isUncalibrated = design.project.feetPerUnit === null;
   if (poles.length === 0 && isUncalibrated && !design.plan) {
     return { text: 'Start by importing a site plan, or add poles on the grid', suggests: 'plan' };
@@ -14,12 +15,14 @@ function nextStep(design, { poles, gaps, totalVA, verdict, loadingVerdict }) {
   if (gaps.unloaded.length > 0 || totalVA === 0) {
     return { text: 'Tap a pole to enter its load, starting with ', name: (gaps.unloaded[0] ?? poles[0]).label };
   }
-  if (verdict === 'fail' || loadingVerdict === 'fail') return { text: 'Tap a run to try a larger wire' };
+  if (breakerOverload) return { text: 'The breaker is overloaded. To see why, tap ', name: sourceOf(design).label };
+  if (wireOverloads.size > 0) return { text: `Runs marked ${OVERLOAD_SIGN} are overloaded. Tap one to resize it` };
+  if (verdict === 'fail') return { text: 'Tap a run to try a larger wire' };
   return { text: 'Ready to export. Tap a pole or a run to change it' };
 }
 
 function selectHint({ selection }, design, analysis) {
-  if (!selection) return nextStep(design, analysis);
+  if (!selection) return getNextStepHint(design, analysis);
   if (selection.kind === 'node')
     return { text: 'Tap the ground to finish, or drag ', name: labelOf(design, selection.id) };
   if (selection.bendIndex !== undefined) return { text: 'Drag the bend to move it, or remove it in the editor' };

@@ -12,6 +12,7 @@ import { Toolbar } from './bars/Toolbar.js';
 import { ZoomControls } from './bars/ZoomControls.js';
 import { DeleteNodeDialog } from './editors/DeleteNodeDialog.js';
 import { Editor } from './editors/Editor.js';
+import { useHardwareBack } from './input/useHardwareBack.js';
 import { useShortcuts } from './input/useShortcuts.js';
 import { useSignal } from '../../components/signal.js';
 import { Stage } from './Stage.js';
@@ -58,6 +59,7 @@ export const Canvas = memo(function Canvas({ isActive, onImportPlan, onResults, 
   const onTool = (tool) => (tool === 'plan' ? onImportPlan() : dispatch(chooseTool(tool)));
   const onDelete = (selection) => dispatch(deleteSelected(selection, setNodeToDelete));
   useShortcuts({ isActive, view, gestures, onTool, onDelete });
+  useHardwareBack(isActive);
 
   return (
     <Stack fill>

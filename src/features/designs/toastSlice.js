@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { designClosed } from './openDesignSlice.js';
 
 /** One toast at a time: { id, message, remedy? }. */
 export const toastSlice = createSlice({
@@ -8,6 +9,9 @@ export const toastSlice = createSlice({
     showToast: ({ id }, { payload: { message, remedy } }) => ({ id: id + 1, message, remedy }),
     toastEnded: (state, { payload: id }) => (id === state.id ? { id, message: null } : state),
   },
+  // A remedy refers to node ids, which a duplicate of the closed design shares.
+  extraReducers: (builder) =>
+    builder.addCase(designClosed, (state) => (state.remedy ? { id: state.id, message: null } : state)),
 });
 
 export const { showToast, toastEnded } = toastSlice.actions;

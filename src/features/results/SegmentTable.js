@@ -8,7 +8,7 @@ import { compareNames } from '../../utils/text.js';
 import { RunCards } from './RunCards.js';
 import { Table } from './Table.js';
 
-const ROWS_SHOWN_FIRST = 30;
+const INITIAL_ROW_COUNT = 30;
 
 function sorted(runs, columns, sort) {
   const column = columns.find(({ key }) => key === sort?.key);
@@ -28,7 +28,9 @@ export function SegmentTable({ analysis }) {
   const [sort, setSort] = useState(null);
   const columns = useMemo(() => segmentColumns(analysis), [analysis]);
   const runs = useMemo(() => sorted(analysis.runs, columns, sort), [analysis, columns, sort]);
-  const shownCount = useDeferredValue(runs.length, ROWS_SHOWN_FIRST);
+  // After a mount or a sort, the first rows render immediately and the rest in a deferred render.
+  const deferredRuns = useDeferredValue(runs, null);
+  const visibleRuns = deferredRuns === runs ? runs : runs.slice(0, INITIAL_ROW_COUNT);
   return (
     <Card title="Segments">
       {runs.length === 0 ? (
@@ -39,7 +41,7 @@ export function SegmentTable({ analysis }) {
           <Rows
             label="Segments"
             columns={columns}
-            rows={runs.slice(0, shownCount)}
+            rows={visibleRuns}
             keyOf={(run) => run.segment.id}
             sort={sort}
             onSort={(key) => setSort(nextSort(sort, key))}

@@ -9,7 +9,7 @@ import { headingOf } from '../../core/report/tables.js';
 
 const MARK_ROOM = 12;
 
-const shareOf = (column) => ({ flex: headingOf(column).length > 11 ? 1.35 : 1 });
+const getColumnFlex = (column) => ({ flex: column.wraps || headingOf(column).length > 11 ? 1.4 : 1 });
 
 export const SortArrow = ({ isDescending }) => (
   <Icon name={isDescending ? 'arrow-down' : 'arrow-up'} size={16} color="action" />
@@ -27,7 +27,7 @@ function Heading({ column, sort, onSort }) {
     </Row>
   );
   return (
-    <View role="columnheader" aria-sort={isSorted ? direction : undefined} style={shareOf(column)}>
+    <View role="columnheader" aria-sort={isSorted ? direction : undefined} style={getColumnFlex(column)}>
       {onSort ? (
         <Tappable label={`Sort by ${column.title}`} onPress={() => onSort(column.key)} style={styles.sortButton}>
           {heading}
@@ -52,7 +52,7 @@ const TableRow = memo(function TableRow({ columns, row }) {
           <View
             key={column.key}
             role="cell"
-            style={[shareOf(column), styles.cell, column.isNumber && styles.numberCell]}
+            style={[getColumnFlex(column), styles.cell, column.isNumber && styles.numberCell]}
           >
             <Text {...look} style={mark ? styles.marked : styles.unmarked}>
               {column.text(row)}

@@ -20,7 +20,7 @@ export function HintBar() {
   const { isNarrow, isShort } = useLayout();
   const { text, name } = useSelector(selectHint, shallowEqual);
   const { tool, pattern, parentId, points } = useSelector(selectTools);
-  const hasStrays = useSelector((state) => selectAnalysis(state).gaps.unconnected.length > 0);
+  const hasUnconnectedNodes = useSelector((state) => selectAnalysis(state).gaps.unconnected.length > 0);
   const isWiring = isWiringTool(tool);
   const isCompact = isNarrow || isShort;
   const hasControls = isWiring || (tool === 'calibrate' && points.length < 2);
@@ -37,8 +37,8 @@ export function HintBar() {
   );
 
   return (
-    <View style={[styles.place, isCompact && styles.tightPlace]}>
-      <Stack testID="hint-bar" style={[styles.bar, hasControls ? isNarrow && styles.fullWidth : styles.passive]}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <Stack testID="hint-bar" style={[styles.bar, isWiring && styles.fixedWidth, !hasControls && styles.passive]}>
         <Row gap={4} style={styles.line}>
           {!(isCompact && isWiring) && <Icon name="gesture-tap" color="action" />}
           <Text variant={isCompact ? 'small' : 'body'} aria-live="polite" style={styles.text}>
@@ -49,10 +49,10 @@ export function HintBar() {
               </Text>
             )}
           </Text>
-          {!isNarrow && patterns}
-          {tool === 'connect' && hasStrays && !parentId && (
+          {tool === 'connect' && hasUnconnectedNodes && !parentId && (
             <Button kind="link" label="Wire the rest" onPress={() => dispatch(chooseTool('wireRest'))} />
           )}
+          {!isNarrow && patterns}
           {hasControls && (
             <Button kind="link" label={isWiring ? 'Done' : 'Cancel'} onPress={() => dispatch(cancelTool())} />
           )}
@@ -64,10 +64,11 @@ export function HintBar() {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', top: 14, left: 12, right: 12, alignItems: 'center', pointerEvents: 'box-none' },
-  tightPlace: { top: 8, left: 8, right: 8 },
+  container: { position: 'absolute', top: 14, left: 12, right: 12, alignItems: 'center', pointerEvents: 'box-none' },
+  compactContainer: { top: 8, left: 8, right: 8 },
   bar: { ...floating, maxWidth: '100%' },
-  fullWidth: { width: '100%' },
+  // A width that follows the hint text would move the pattern buttons after every tap.
+  fixedWidth: { width: 840 },
   passive: { borderRadius: TARGET / 2, paddingRight: 8, pointerEvents: 'none' },
   line: { minHeight: TARGET, paddingLeft: 10, paddingRight: 4 },
   text: { flexGrow: 1, flexShrink: 1, padding: 4 },

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon.js';
 import { BottomBar } from '../../../components/Screen.js';
@@ -16,13 +16,13 @@ export function Toolbar({ onTool }) {
   const { isDocked, isShort } = useLayout();
   const active = useSelector((state) => selectTools(state).tool);
   const suggested = useSelector((state) => selectHint(state).suggests);
-  const isRoomy = isDocked && !isShort;
+  const showsFullNames = isDocked && !isShort;
 
   const buttons = TOOL_BUTTONS.map(({ tool, name, shortName, icon, shortcut }) => {
     const color = tool === active ? 'action' : 'muted';
     return (
       <Fragment key={tool}>
-        {isRoomy && tool === 'plan' && <View style={styles.divider} />}
+        {showsFullNames && tool === 'plan' && <View style={styles.divider} />}
         <Tooltip text={`${name} (${shortcut})`} side={isDocked ? 'right' : 'above'} style={!isDocked && styles.share}>
           <Tappable
             label={name}
@@ -34,7 +34,7 @@ export function Toolbar({ onTool }) {
             <>
               <Icon name={icon} size={isShort ? 22 : 24} color={color} />
               <Text variant="tiny" color={color} maxFontSizeMultiplier={1.1} style={styles.name}>
-                {isRoomy ? name : shortName}
+                {showsFullNames ? name : shortName}
               </Text>
               {tool === suggested && <View style={styles.nextStep} />}
             </>
@@ -47,7 +47,8 @@ export function Toolbar({ onTool }) {
   const Bar = isDocked ? View : BottomBar;
   return (
     <Bar role="toolbar" aria-label="Tools" style={isDocked ? [styles.rail, isShort && styles.shortRail] : styles.bar}>
-      {buttons}
+      {/* With its safe-area insets, a phone in landscape can be too short for six buttons. */}
+      {isShort ? <ScrollView>{buttons}</ScrollView> : buttons}
     </Bar>
   );
 }
@@ -62,7 +63,7 @@ const styles = StyleSheet.create({
     borderRightColor: colors.line,
     borderRightWidth: 1,
   },
-  shortRail: { width: 68, gap: 0, padding: 4, justifyContent: 'space-between' },
+  shortRail: { width: 68, padding: 4 },
   bar: { gap: 0, paddingHorizontal: 4, paddingVertical: 4, maxWidth: 600 },
   share: { flex: 1 },
   button: { minHeight: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },

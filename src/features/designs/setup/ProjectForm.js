@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
@@ -27,9 +27,11 @@ const wiringOptions = (systemVoltage) =>
     return { value, label: name, disabled, detail: disabled ? 'Needs 208 V or 480 V.' : explanation };
   });
 
-function MoreOptions({ form }) {
+/** `onExpand` is called after the user expands the section and it has been laid out. */
+function MoreOptions({ form, onExpand }) {
   const { breakerAmps, defaultAllowanceFt } = form.initial;
-  const [isOpen, setOpen] = useState(breakerAmps !== null || defaultAllowanceFt !== '0');
+  const isInitiallyOpen = breakerAmps !== null || defaultAllowanceFt !== '0';
+  const [isOpen, setOpen] = useState(isInitiallyOpen);
   const allowance = form.typed('defaultAllowanceFt');
   const breaker = form.chosen('breakerAmps');
   const isShown = isOpen || Boolean(allowance.error);
@@ -43,7 +45,7 @@ function MoreOptions({ form }) {
         style={styles.more}
       />
       {isShown && (
-        <Card>
+        <Card onLayout={isInitiallyOpen ? undefined : onExpand}>
           <PickerField
             label="Breaker"
             text={BREAKER_OPTIONS.find((option) => option.value === breaker.value).label}
@@ -69,9 +71,19 @@ export function ProjectForm({ form }) {
   const Columns = isWide ? Row : Stack;
   const width = isWide ? 1000 : 600;
   const voltage = form.chosen('systemVoltage');
+  const scrollView = useRef(null);
+
+  function submitForm() {
+    const [firstInvalidKey] = form.validateFields();
+    if (!firstInvalidKey) form.saveProject();
+    // The allowance is the only typed field outside the first card.
+    else if (firstInvalidKey === 'defaultAllowanceFt') scrollView.current.scrollToEnd();
+    else scrollView.current.scrollTo({ y: 0 });
+  }
+
   return (
     <>
-      <ScrollPage width={width}>
+      <ScrollPage ref={scrollView} width={width}>
         <Columns gap={16} style={styles.columns}>
           <Stack gap={16} fill={isWide}>
             <Card title="Report header">
@@ -96,7 +108,7 @@ export function ProjectForm({ form }) {
               </Field>
             </Card>
             {!isWide && <WireCard form={form} />}
-            <MoreOptions form={form} />
+            <MoreOptions form={form} onExpand={() => scrollView.current.scrollToEnd()} />
           </Stack>
         </Columns>
       </ScrollPage>
@@ -104,7 +116,7 @@ export function ProjectForm({ form }) {
         <Text variant="small" color="fail" style={styles.problem}>
           {form.hasErrors ? 'Check the field marked in red.' : ''}
         </Text>
-        <Button kind="primary" label="Save" isBusy={form.isSaving} onPress={form.save} style={styles.save} />
+        <Button kind="primary" label="Save" isBusy={form.isSaving} onPress={submitForm} style={styles.save} />
       </BottomBar>
     </>
   );

@@ -50,14 +50,15 @@ export function useProjectForm(isNew) {
     });
   }
 
-  function check(keys) {
-    const found = keys.map((key) => [key, readField(key, values[key]).error]);
-    setErrors((others) => ({ ...others, ...Object.fromEntries(found) }));
-    return found.every(([, error]) => !error);
+  /** Updates the error of each of `keys`, and returns the invalid keys. */
+  function validateFields(keys = Object.keys(READERS)) {
+    const fieldErrors = Object.fromEntries(keys.map((key) => [key, readField(key, values[key]).error]));
+    setErrors((previous) => ({ ...previous, ...fieldErrors }));
+    return keys.filter((key) => fieldErrors[key]);
   }
 
-  async function save() {
-    if (isSaving || !check(Object.keys(READERS))) return;
+  async function saveProject() {
+    if (isSaving) return;
     setSaving(true);
     // Only what was changed here is written, so nothing that arrived by sync meanwhile is undone.
     const keys = Object.keys(values).filter((key) => isNew || values[key] !== initial[key]);
@@ -68,7 +69,8 @@ export function useProjectForm(isNew) {
 
   return {
     initial,
-    save,
+    validateFields,
+    saveProject,
     saved,
     isSaving,
     hasErrors: Object.values(errors).some(Boolean),
@@ -78,7 +80,7 @@ export function useProjectForm(isNew) {
       value: values[key],
       error: errors[key],
       onChangeText: (text) => change(key, text),
-      onBlur: () => values[key] !== initial[key] && check([key]),
+      onBlur: () => values[key] !== initial[key] && validateFields([key]),
     }),
   };
 }
