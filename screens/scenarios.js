@@ -4,10 +4,6 @@ import { createSamplePlanSet, LISTED_DESIGNS, SAMPLE_DESIGN, SAMPLE_PLAN_JPEG, t
 
 async function captureNewProject(app, capture) {
   await capture('empty-list');
-  await app.pressButton('About');
-  await capture('about');
-  await app.pressButton('Close');
-
   await app.pressButton('New');
   await app.getField('Project name').fill(SAMPLE_DESIGN.project.name);
   await app.getField('Company').fill(SAMPLE_DESIGN.project.company);
@@ -69,6 +65,9 @@ async function captureLibrary(app, capture) {
     await app.pressButton('Back');
   }
   await capture('project-list');
+  await app.pressButton('About');
+  await capture('about');
+  await app.pressButton('Close');
   await enableSync(app, 'FIELD7');
   await capture('sync-settings');
 }

@@ -11,7 +11,8 @@ import { stubDirectoryPicker } from '../test/support/syncDirectory.js';
 import { SAMPLE_DESIGN, SAMPLE_PLAN_JPEG } from './galleryData.js';
 import { SCENARIOS } from './scenarios.js';
 
-const ANIMATION_DELAY_MS = 600;
+// Longer than any animation, and than the autosave delay.
+const CAPTURE_DELAY_MS = 1100;
 
 const { values: options } = parseArgs({
   options: {
@@ -36,7 +37,7 @@ async function launchApp(deviceName) {
 async function saveScreenshot(page, fileName) {
   await page.mouse.move(0, 0);
   await page.waitForFunction(() => !document.querySelector('[role="progressbar"]'));
-  await page.waitForTimeout(ANIMATION_DELAY_MS);
+  await page.waitForTimeout(CAPTURE_DELAY_MS);
   await page.screenshot({ path: join(outputDirectory, fileName) });
 }
 

@@ -1,18 +1,22 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
 import { colors, RADIUS } from './theme.js';
 
-export const Figure = ({ label, text, color }) => (
-  <View style={styles.figure}>
-    <Text variant="small" color="muted" numberOfLines={1}>
-      {label}
-    </Text>
-    <Text variant="title" color={color} numberOfLines={1}>
-      {text}
-    </Text>
-  </View>
-);
+// Memoised because the status bar renders its figures 30 times a second during a drag.
+export const Figure = memo(function Figure({ label, text, color }) {
+  return (
+    <View style={styles.figure}>
+      <Text variant="small" color="muted" numberOfLines={1}>
+        {label}
+      </Text>
+      <Text variant="title" color={color} numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
+  );
+});
 
 /** A tinted strip of { label, text, color? }. */
 export const Figures = ({ figures }) => (

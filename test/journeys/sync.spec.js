@@ -75,16 +75,55 @@ test('returning to the app pulls new designs', async ({ tablet, desktop }) => {
   await expect(desktop.designRows).toHaveCount(1);
 });
 
-test('a rejected upload stays pending, and is retried at the next launch', async ({ tablet }) => {
-  await tablet.page.evaluate(() => {
-    FileSystemFileHandle.prototype.createWritable = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+test.describe('after a rejected upload', () => {
+  const NOTHING_PENDING = 'Nothing is waiting to be copied.';
+
+  test.beforeEach(async ({ tablet }) => {
+    await tablet.page.clock.install();
+    await tablet.loadApp();
+    await tablet.page.evaluate(() => {
+      const { prototype } = FileSystemFileHandle;
+      const { createWritable } = prototype;
+      prototype.createWritable = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+      window.restoreWrites = () => Object.assign(prototype, { createWritable });
+    });
+    await renameSample(tablet, 'South lot');
+    await tablet.pressButton('Sync Settings');
+    await expect(tablet.page.getByRole('alert')).toContainText('The sync folder refused access.');
   });
-  await renameSample(tablet, 'South lot');
-  await tablet.pressButton('Sync Settings');
-  await expect(tablet.page.getByRole('alert')).toContainText('The sync folder refused access.');
-  await expect(tablet.getText('1 design: South lot')).toBeVisible();
-  await tablet.page.reload();
-  await expect(tablet.getText('Nothing is waiting to be copied.')).toBeVisible();
+
+  test('the design stays pending', async ({ tablet }) => {
+    await expect(tablet.getText('1 design: South lot')).toBeVisible();
+  });
+
+  test('the next launch retries it', async ({ tablet }) => {
+    await tablet.page.reload();
+    await expect(tablet.getText(NOTHING_PENDING)).toBeVisible();
+  });
+
+  test('it is retried after 5 minutes', async ({ tablet }) => {
+    await tablet.page.evaluate(() => void window.restoreWrites());
+    await tablet.page.clock.fastForward('05:00');
+    await expect(tablet.getText(NOTHING_PENDING)).toBeVisible();
+  });
+});
+
+test('an expired directory permission can be granted again from the Project List', async ({ tablet }) => {
+  await tablet.page.addInitScript(() => {
+    let permission = 'prompt';
+    FileSystemHandle.prototype.queryPermission = async () => permission;
+    FileSystemHandle.prototype.requestPermission = async () => (permission = 'granted');
+  });
+  await tablet.loadApp();
+  await tablet.pressButton('Reconnect folder');
+  await expect(tablet.getText('Sync is paused')).toBeHidden();
+});
+
+test('a browser without a directory picker explains the alternative', async ({ app }) => {
+  await app.page.addInitScript(() => (window.showDirectoryPicker = undefined));
+  await app.loadApp();
+  await app.pressButton('Sync Settings');
+  await expect(app.getText('This browser can’t choose a folder')).toBeVisible();
 });
 
 test('a pairing code cannot contain a path', async ({ desktop }) => {

@@ -11,7 +11,7 @@ const MARKER_CONTENT = '1 0 1 rg 280 180 40 40 re f';
 const PLAN_CONTENT = `${BORDER_CONTENT} ${MARKER_CONTENT}`;
 
 /** Appends a page whose content stream is `content`. */
-export function addSheet(document, content, { size = SHEET_SIZE, resources = {} } = {}) {
+function addSheet(document, content, { size = SHEET_SIZE, resources = {} } = {}) {
   const page = document.addPage(size);
   page.node.set(PDFName.of('Contents'), document.context.register(document.context.flateStream(content)));
   page.node.set(PDFName.of('Resources'), document.context.obj(resources));

@@ -4,7 +4,7 @@ import { countOf, listNames } from '../../utils/text.js';
 import { segmentName } from '../circuit/tree.js';
 import { LIMIT_PERCENT } from './solve.js';
 
-export const VERDICT_WORDS = {
+const VERDICT_WORDS = {
   pass: `Within the ${LIMIT_PERCENT}% limit`,
   fail: `Voltage drop over ${LIMIT_PERCENT}%`,
   incomplete: 'Incomplete',

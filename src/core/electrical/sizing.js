@@ -15,7 +15,8 @@ export const outcomesBySize = (design, segmentId) =>
   SIZES.map((awg) => ({ awg, analysis: analyseWith(design, [[segmentId, awg]]) }));
 
 /** Circular mils × feet, for one conductor of each run. */
-export const metalOf = ({ runs }) => sumOf(runs, (run) => CIRCULAR_MILS[SIZES.indexOf(run.segment.awg)] * run.lengthFt);
+const computeMetalVolume = ({ runs }) =>
+  sumOf(runs, (run) => CIRCULAR_MILS[SIZES.indexOf(run.segment.awg)] * run.lengthFt);
 
 function propose(design, { runs }, sizeOf) {
   const changes = runs
@@ -23,7 +24,7 @@ function propose(design, { runs }, sizeOf) {
     .filter(({ run, awg }) => awg !== run.segment.awg);
   const sizes = changes.map(({ run, awg }) => [run.segment.id, awg]);
   const analysis = analyseWith(design, sizes);
-  return { edit: { type: 'resizeWires', sizes }, changes, analysis, metal: metalOf(analysis) };
+  return { edit: { type: 'resizeWires', sizes }, changes, analysis, metal: computeMetalVolume(analysis) };
 }
 
 const passes = (proposal) => proposal?.analysis.verdict === 'pass' && proposal.analysis.loadingVerdict === 'pass';

@@ -38,7 +38,7 @@ export function useShortcuts({ isActive, view, gestures, onTool, onDelete }) {
     );
   }
 
-  function actionFor(event) {
+  function findKeyAction(event) {
     const key = event.key?.toLowerCase();
     if (key === 'escape') return gestures.signals.drag.get() ? gestures.cancelDrag : () => dispatch(cancelTool());
     if (event.target.tagName === 'INPUT' || event.altKey) return null;
@@ -61,7 +61,9 @@ export function useShortcuts({ isActive, view, gestures, onTool, onDelete }) {
   }
 
   useDomEvent(null, 'keydown', (event) => {
-    const action = isActive && !isOverlayOpen() && actionFor(event);
+    // The viewport is null until the canvas's first layout.
+    if (!isActive || isOverlayOpen() || !view.viewport.get()) return;
+    const action = findKeyAction(event);
     if (!action) return;
     event.preventDefault();
     action();
