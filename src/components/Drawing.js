@@ -30,10 +30,10 @@ const Shape = memo(
   (before, after) => shallowEqual(before.shape, after.shape),
 );
 
-/** Paints a list of paths and texts. A shape that is equal to the last one with its key is left alone. */
-export const Drawing = memo(function Drawing({ shapes, width, height }) {
+/** Renders the paths and texts in `shapes`, memoised by key. (`x`, `y`) is the origin of the view box. */
+export const Drawing = memo(function Drawing({ shapes, x = 0, y = 0, width, height }) {
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
       {shapes.map((shape) => (
         <Shape key={shape.key} shape={shape} />
       ))}

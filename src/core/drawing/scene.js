@@ -26,8 +26,8 @@ function formatWireLabel({ segment, lengthFt }, analysis) {
 }
 
 /**
- * What is in view, in pixels: { symbols, wires, symbolScale }. The `subject` of each is its node or segment.
- * `nodes` and `runs` narrow the scene to the parts being dragged, and set the order in which labels get room.
+ * Returns the `symbols` and `wires` inside `viewport`, in pixels. The `subject` of each is its node or segment.
+ * `nodes` and `runs` restrict the scene to a subset, and their order is the labels' priority.
  */
 export function buildScene(design, analysis, view) {
   const { camera, viewport, nodes = design.nodes, runs = analysis.runs } = view;
@@ -71,7 +71,7 @@ export function buildScene(design, analysis, view) {
     });
   }
 
-  const scene = { symbols: [...symbols.values()], wires, symbolScale };
+  const scene = { symbols: [...symbols.values()], wires, symbolScale, camera, viewport };
   if (!view.isUnlabelled) placeLabels(scene, viewport, SYMBOL_RADIUS.pole * symbolScale);
   return scene;
 }

@@ -1,84 +1,103 @@
-// A scene as shapes. Wires take their colour from the analysis given here, so a drag recolours without re-placing.
+// Converts a scene to shapes. Colours come from the `analysis` argument, so a drag recolours without a new layout.
 import { boxPath, centredText } from './paths.js';
 import { NODE_TEXT, PILL_HEIGHT, WIRE_TEXT } from './placeLabels.js';
 import { symbolShapes } from './symbols.js';
 
-// One path serves this many wires or symbols: few enough to repaint cheaply when one of them changes.
-const BATCH = 32;
+// One path holds this many wires or symbols: few enough to repaint cheaply when one of them changes.
+const BATCH_SIZE = 32;
 
 export const WIRE_STYLES = {
   pass: { stroke: 'pass' },
   fail: { stroke: 'fail', dash: [8, 5], thinDash: [5, 3] },
   incomplete: { stroke: 'muted' },
-  unconnected: { stroke: 'unconnected', dash: [3, 3] },
+  unconnected: { stroke: 'unconnected', dash: [3, 3], thinDash: [3, 3] },
 };
 
-function inBatches(name, items, shapesOf) {
+/** An item with `isHidden` keeps its index, so hiding it changes only its own batch. */
+function createBatchedShapes(name, items, createShapes) {
   const shapes = [];
-  for (let start = 0; start < items.length; start += BATCH) {
-    for (const shape of shapesOf(items.slice(start, start + BATCH))) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const batch = items.slice(start, start + BATCH_SIZE).filter((item) => !item.isHidden);
+    for (const shape of createShapes(batch)) {
       if (shape.d) shapes.push({ ...shape, key: `${name}:${start}:${shape.key}` });
     }
   }
   return shapes;
 }
 
-const joined = (items, pathOf) => items.map(pathOf).join('');
-const routePath = (wire) => wire.d;
-const labelled = (items) => items.filter((item) => item.labelBox);
+const joinPaths = (items, getPath) => items.map(getPath).join('');
+const filterLabelled = (items) => items.filter((item) => item.labelBox && !item.isHidden);
 
-const byVerdict = (verdictOf, shapeOf) => (wires) =>
-  Object.entries(WIRE_STYLES).map(([verdict, style]) => ({
-    key: verdict,
-    ...shapeOf(
-      wires.filter((wire) => verdictOf(wire) === verdict),
-      style,
-    ),
-  }));
-
-export function createWireShapes({ wires, symbolScale }, { runTo, wireOverloads }) {
-  const strokeScale = Math.max(symbolScale, 0.5);
-  const width = 3.5 * strokeScale;
-  const getDropVerdict = ({ subject }) => runTo.get(subject.toNodeId).verdict;
-  const getLabelVerdict = (wire) => (wireOverloads.has(wire.subject.id) ? 'fail' : getDropVerdict(wire));
-  const createCasing = (batch) => [{ d: joined(batch, routePath), stroke: 'white', width: 8 * strokeScale }];
-  const createLine = (batch, { stroke, dash, thinDash = dash }) => ({
-    d: joined(batch, routePath),
-    stroke,
-    width,
-    dash: strokeScale < 1 ? thinDash : dash,
-  });
-  const createLeader = (batch) => [{ d: joined(batch, (wire) => wire.leaderPath), stroke: 'muted', width: 1 }];
-  const createPill = (batch, { stroke }) => ({
-    d: joined(batch, (wire) => boxPath(wire.labelBox, PILL_HEIGHT / 2)),
-    fill: 'white',
-    stroke,
-    width: 1,
-  });
-  return [
-    ...inBatches('casing', wires, createCasing),
-    ...inBatches('leader', labelled(wires), createLeader),
-    ...inBatches('wire', wires, byVerdict(getDropVerdict, createLine)),
-    ...inBatches('pill', labelled(wires), byVerdict(getLabelVerdict, createPill)),
-  ];
+/** Returns [verdict, joined path] pairs. */
+function joinPathsByVerdict(wires, getVerdict, getPath) {
+  const paths = {};
+  for (const wire of wires) {
+    const verdict = getVerdict(wire);
+    paths[verdict] = (paths[verdict] ?? '') + getPath(wire);
+  }
+  return Object.entries(paths);
 }
 
-/** Symbols, and the text of every label. These go over the wires. */
-export function markShapes({ symbols, wires, symbolScale }) {
-  const casing = (batch) => [
-    { d: joined(batch, ({ labelBox }) => boxPath(labelBox, 4)), fill: 'white', opacity: 0.92 },
+const getWirePath = (wire) => wire.d;
+const getPillPath = (wire) => boxPath(wire.labelBox, PILL_HEIGHT / 2);
+const getDropVerdict = (wire, analysis) => analysis.runTo.get(wire.subject.toNodeId).verdict;
+
+export function createWireShapes({ wires, symbolScale }, analysis) {
+  const strokeScale = Math.max(symbolScale, 0.5);
+  const createCasing = (batch) => [{ d: joinPaths(batch, getWirePath), stroke: 'white', width: 8 * strokeScale }];
+  const createLines = (batch) =>
+    joinPathsByVerdict(batch, (wire) => getDropVerdict(wire, analysis), getWirePath).map(([verdict, d]) => {
+      const { stroke, dash, thinDash } = WIRE_STYLES[verdict];
+      return { key: verdict, d, stroke, width: 3.5 * strokeScale, dash: strokeScale < 1 ? thinDash : dash };
+    });
+  return [...createBatchedShapes('casing', wires, createCasing), ...createBatchedShapes('wire', wires, createLines)];
+}
+
+/** The outlines of wire labels, with the leader lines of callouts. */
+export function createPillShapes({ wires }, analysis) {
+  const getVerdict = (wire) => (analysis.wireOverloads.has(wire.subject.id) ? 'fail' : getDropVerdict(wire, analysis));
+  return createBatchedShapes('pill', wires, (batch) => {
+    const labelledWires = filterLabelled(batch);
+    const leaders = {
+      key: 'leader',
+      d: joinPaths(labelledWires, (wire) => wire.leaderPath),
+      stroke: 'muted',
+      width: 1,
+    };
+    const pills = joinPathsByVerdict(labelledWires, getVerdict, getPillPath).map(([verdict, d]) => ({
+      key: verdict,
+      d,
+      fill: 'white',
+      stroke: WIRE_STYLES[verdict].stroke,
+      width: 1,
+    }));
+    return [leaders, ...pills];
+  });
+}
+
+export const createSymbolShapes = ({ symbols, symbolScale }) =>
+  createBatchedShapes('symbol', symbols, (batch) => symbolShapes(batch, symbolScale));
+
+/** The text of every label, with a white casing behind node labels. */
+export function createTextShapes({ symbols, wires }) {
+  const createCasing = (batch) => [
+    { d: joinPaths(filterLabelled(batch), ({ labelBox }) => boxPath(labelBox, 4)), fill: 'white', opacity: 0.92 },
   ];
-  const texts = (name, items, style) =>
-    labelled(items).map(({ subject, text, labelBox }) => ({
+  const createTexts = (name, items, style) =>
+    filterLabelled(items).map(({ subject, text, labelBox }) => ({
       key: `${name}:${subject.id}`,
       ...centredText(text, labelBox, style),
     }));
   return [
-    ...inBatches('labelCasing', labelled(symbols), casing),
-    ...inBatches('symbol', symbols, (batch) => symbolShapes(batch, symbolScale)),
-    ...texts('node', symbols, NODE_TEXT),
-    ...texts('run', wires, WIRE_TEXT),
+    ...createBatchedShapes('labelCasing', symbols, createCasing),
+    ...createTexts('node', symbols, NODE_TEXT),
+    ...createTexts('run', wires, WIRE_TEXT),
   ];
 }
 
-export const sceneShapes = (scene, analysis) => [...createWireShapes(scene, analysis), ...markShapes(scene)];
+export const createSceneShapes = (scene, analysis) => [
+  ...createWireShapes(scene, analysis),
+  ...createPillShapes(scene, analysis),
+  ...createSymbolShapes(scene),
+  ...createTextShapes(scene),
+];

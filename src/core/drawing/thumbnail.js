@@ -4,7 +4,7 @@ import { framing } from '../geometry/camera.js';
 import { circuitBounds } from '../geometry/sheet.js';
 import { nodeSpacing } from '../geometry/views.js';
 import { buildScene } from './scene.js';
-import { sceneShapes } from './sceneShapes.js';
+import { createSceneShapes } from './sceneShapes.js';
 
 /** A small picture of a circuit, with no labels. */
 export function thumbnailShapes(design, size) {
@@ -14,5 +14,5 @@ export function thumbnailShapes(design, size) {
   const symbolScale = Math.min(0.55, (nodeSpacing(design) * camera.zoom) / 36);
   const nodes = symbolScale > 0.2 ? design.nodes : [];
   const scene = buildScene(design, analysis, { camera, viewport, nodes, symbolScale, isUnlabelled: true });
-  return sceneShapes(scene, analysis);
+  return createSceneShapes(scene, analysis);
 }

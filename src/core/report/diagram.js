@@ -2,7 +2,7 @@
 import { gridShapes } from '../drawing/grid.js';
 import { boxPath } from '../drawing/paths.js';
 import { buildScene } from '../drawing/scene.js';
-import { sceneShapes } from '../drawing/sceneShapes.js';
+import { createSceneShapes } from '../drawing/sceneShapes.js';
 import { grown } from '../geometry/boxes.js';
 import { boxToScreen, framing } from '../geometry/camera.js';
 
@@ -31,6 +31,6 @@ export function backgroundShapes({ plan, project }, { camera, viewport }) {
 }
 
 export const diagramShapes = ({ box, scene }, analysis, { under = [], over = [] } = {}) => [
-  { box, scale: POINTS_PER_PIXEL, group: [...under, ...sceneShapes(scene, analysis), ...over] },
+  { box, scale: POINTS_PER_PIXEL, group: [...under, ...createSceneShapes(scene, analysis), ...over] },
   { d: boxPath(box, under.length > 0 ? 0 : 5), stroke: under.length > 0 ? 'muted' : 'line', width: 0.75 },
 ];

@@ -2,12 +2,17 @@ import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'rea
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { nodeById, segmentById } from '../../core/circuit/tree.js';
+import { gridShapes } from '../../core/drawing/grid.js';
 import { buildScene } from '../../core/drawing/scene.js';
 import { toPlan } from '../../core/geometry/camera.js';
 import { routeOf } from '../../core/geometry/lengths.js';
 import { nearestOnRoute } from '../../core/geometry/routes.js';
 import { GestureSurface } from './input/GestureSurface.js';
-import { LiveLayer } from './layers/LiveLayer.js';
+import { CameraView } from './layers/CameraView.js';
+import { DragLayer } from './layers/DragLayer.js';
+import { Layer } from './layers/Layer.js';
+import { PlanLayer } from './layers/PlanLayer.js';
+import { PreviewLayer } from './layers/PreviewLayer.js';
 import { RestingLayers } from './layers/RestingLayers.js';
 import { selectShown } from './selectShown.js';
 import { useSignal } from '../../components/signal.js';
@@ -21,6 +26,13 @@ function focusOf({ selection, points }, design, view) {
     .point;
 }
 
+/** The pan offset goes into the scene's viewport, so panning changes no shape and memoised shapes are reused. */
+const buildPanInvariantScene = (design, analysis, camera, viewport) =>
+  buildScene(design, analysis, {
+    camera: { x: 0, y: 0, zoom: camera.zoom },
+    viewport: { ...viewport, x: -camera.x, y: -camera.y },
+  });
+
 /** The drawing, in layers, under the surface that takes the gestures. */
 export function Stage({ view, gestures }) {
   const { design, analysis } = useSelector(selectShown);
@@ -30,7 +42,10 @@ export function Stage({ view, gestures }) {
   const { signals } = gestures;
   const drag = useSignal(signals.drag);
 
-  const scene = useMemo(() => buildScene(design, analysis, { camera, viewport }), [design, analysis, camera, viewport]);
+  const scene = useMemo(
+    () => buildPanInvariantScene(design, analysis, camera, viewport),
+    [design, analysis, camera, viewport],
+  );
   useLayoutEffect(() => signals.scene.set(scene), [signals, scene]);
 
   const revealFocus = useEffectEvent(() => {
@@ -53,13 +68,28 @@ export function Stage({ view, gestures }) {
     shownPlan.current = design.plan;
   }, [design.plan, view]);
 
-  const moving = drag?.kind === 'node' || drag?.kind === 'bend' ? drag : null;
-  const shared = { tools, scene, moving, viewport, view, signals };
+  const moveDrag = drag?.kind === 'node' || drag?.kind === 'bend' ? drag : null;
+  const pointerLayerProps = { viewport, view, signals };
   return (
     <>
       <View aria-hidden testID="drawing" style={[StyleSheet.absoluteFill, styles.drawing]}>
-        <RestingLayers design={design} analysis={analysis} camera={camera} {...shared} />
-        <LiveLayer {...shared} />
+        <CameraView cameraSignal={view.camera} drawnCamera={camera}>
+          {design.plan ? (
+            <PlanLayer plan={design.plan} camera={camera} />
+          ) : (
+            <Layer shapes={gridShapes(camera, viewport, design.project.feetPerUnit)} viewport={viewport} />
+          )}
+          <RestingLayers
+            design={design}
+            analysis={analysis}
+            tools={tools}
+            scene={scene}
+            drag={moveDrag}
+            signals={signals}
+          />
+        </CameraView>
+        {moveDrag && <DragLayer drag={moveDrag} tools={tools} symbolScale={scene.symbolScale} {...pointerLayerProps} />}
+        <PreviewLayer {...pointerLayerProps} />
       </View>
       <GestureSurface gestures={gestures} view={view} viewport={viewport} />
     </>

@@ -6,7 +6,7 @@ import { circuitBounds } from '../../core/geometry/sheet.js';
 import { circuitView, openingView, sheetView } from '../../core/geometry/views.js';
 import { createSignal } from '../../components/signal.js';
 
-const REST_MS = 120;
+const REDRAW_DELAY_MS = 120;
 // The hint bar floats over the top of the canvas, and the zoom controls over its bottom.
 const INSET = { top: 72, side: 20, bottom: 48 };
 const COMPACT_INSET = { top: 56, side: 12, bottom: 4 };
@@ -25,7 +25,8 @@ export function createView(getDesign) {
   const camera = createSignal();
   const drawnCamera = createSignal();
   const viewport = createSignal();
-  let restTimer = null;
+  let redrawTimer = null;
+  let lastMoveTime = 0;
 
   function getFrame() {
     const { width, height } = viewport.get();
@@ -34,15 +35,23 @@ export function createView(getDesign) {
   }
 
   function jumpTo(next) {
-    clearTimeout(restTimer);
+    clearTimeout(redrawTimer);
+    redrawTimer = null;
     camera.set(next);
     drawnCamera.set(next);
   }
 
+  /** Checking `lastMoveTime` is cheaper than restarting the timer on every pointer event. */
+  function redrawWhenIdle() {
+    const remainingMs = lastMoveTime + REDRAW_DELAY_MS - performance.now();
+    if (remainingMs > 0) redrawTimer = setTimeout(redrawWhenIdle, remainingMs);
+    else jumpTo(camera.get());
+  }
+
   function moveTo(next) {
     if (hasDrifted(next, drawnCamera.get(), viewport.get())) return jumpTo(next);
-    clearTimeout(restTimer);
-    restTimer = setTimeout(() => jumpTo(next), REST_MS);
+    lastMoveTime = performance.now();
+    redrawTimer ??= setTimeout(redrawWhenIdle, REDRAW_DELAY_MS);
     camera.set(next);
   }
 

@@ -43,6 +43,8 @@ export function GestureSurface({ gestures, view, viewport }) {
   const getPosition = (event) => ({ x: event.offsetX, y: event.offsetY });
   useDomEvent(surface, 'wheel', (event) => {
     event.preventDefault();
+    // Gesture Handler's own wheel listener is unused here, and would force a style recalculation.
+    event.stopPropagation();
     const position = getPosition(event);
     gestures.pinch(position, position, wheelZoom(event));
   });

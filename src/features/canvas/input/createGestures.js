@@ -36,7 +36,7 @@ export function createGestures({ dispatch, getState }, view) {
     const { zoom } = view.camera.get();
     const point = toPlan(view.camera.get(), place);
     if (!needsHit) return { point, zoom };
-    const labelled = segmentLabelledAt(scene.get(), toScreen(view.drawnCamera.get(), point));
+    const labelled = segmentLabelledAt(scene.get(), toScreen(scene.get().camera, point));
     return { point, zoom, hit: hitTest(design(), point, zoom, { handles: handlesOf(tools(), design()), labelled }) };
   }
 

@@ -23,7 +23,7 @@ export function Layer({ shapes, viewport }) {
   if (shapes.length === 0) return null;
   return (
     <View style={[layerStyle, IS_WEB && WEB_CONTAINMENT]}>
-      <Drawing shapes={shapes} width={viewport.width} height={viewport.height} />
+      <Drawing shapes={shapes} {...viewport} />
     </View>
   );
 }
