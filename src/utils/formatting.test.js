@@ -1,6 +1,6 @@
 import { formatDay, isDay } from './dates.js';
 import { formatNumber } from './numbers.js';
-import { compareNames, fileNameFrom, listNames } from './text.js';
+import { compareNames, createFileName, listNames } from './text.js';
 
 test.each([
   [3.005, '3.01'],
@@ -22,8 +22,12 @@ test('names sort and list as people expect', () => {
 });
 
 test('a file name keeps its words and cannot be a path', () => {
-  expect(fileNameFrom(['Café <b>lot', 'LP-1/3'], 'pdf')).toBe('Café blot - LP-1-3.pdf');
-  expect(fileNameFrom(['../..\\up', ''], 'pdf')).toBe('up.pdf');
-  expect(fileNameFrom(['???'], 'pdf')).toBe('Lotwire.pdf');
-  expect(new TextEncoder().encode(fileNameFrom(['駐'.repeat(200), '車'.repeat(60)], 'pdf')).length).toBeLessThan(230);
+  expect(createFileName(['Café <b>lot', 'LP-1/3'], 'pdf')).toBe('Café blot - LP-1-3.pdf');
+  expect(createFileName(['../..\\up', ''], 'pdf')).toBe('up.pdf');
+  expect(createFileName(['???'], 'pdf')).toBe('Lotwire.pdf');
+  expect(new TextEncoder().encode(createFileName(['駐'.repeat(200), '車'.repeat(60)], 'pdf')).length).toBeLessThan(230);
+});
+
+test('a file name has no character that java.net.URI rejects', () => {
+  expect(createFileName(['Lot [Rev A]^'], 'pdf')).toBe('Lot (Rev A).pdf');
 });

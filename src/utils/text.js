@@ -33,10 +33,19 @@ function shortenToBytes(text, most) {
   return characters.join('');
 }
 
+function replaceUnsafeCharacters(text) {
+  // On Android, expo-file-system passes "[", "]" and "^" unencoded to java.net.URI, which rejects them.
+  return text
+    .replaceAll('[', '(')
+    .replaceAll(']', ')')
+    .replace(/[/\\:|]/g, '-')
+    .replace(/[<>"?*%#^\p{Cf}]/gu, '');
+}
+
 /** A name that every file system accepts, and that cannot be read as a path. */
-export function fileNameFrom(parts, extension) {
+export function createFileName(parts, extension) {
   const safeParts = parts
-    .map((part) => tidyText(part.replace(/[/\\:|]/g, '-').replace(/[<>"?*%#\p{Cf}]/gu, '')))
+    .map((part) => tidyText(replaceUnsafeCharacters(part)))
     .map((part) => shortenToBytes(part, FILE_NAME_PART_BYTES).replace(/^[-. ]+|[. ]+$/g, ''))
     .filter(Boolean);
   return `${safeParts.join(' - ') || 'Lotwire'}.${extension}`;

@@ -9,8 +9,9 @@ test('closing the design dismisses a toast that offers an edit', async ({ app })
   await app.canvas.tapPoints(POINTS.source, POINTS.P2);
   await app.toast.waitFor();
   await app.pressButton('Back');
-  // Shorter than the toast's own duration.
-  await expect(app.toast).toBeHidden({ timeout: 4000 });
+  await app.designRows.click({ trial: true });
+  // A retrying assertion would pass once the toast's own duration ends.
+  expect(await app.toast.count()).toBe(0);
 });
 
 describeForEachInput(() => {

@@ -1,7 +1,6 @@
 import { describeForEachInput, expect, expectWires, test } from './fixtures.js';
 import { CHAIN_WIRES, createChainDesign, createGridDesign, POINTS } from './testDesigns.js';
 
-// With this bend, each half of the 300-unit first segment is the hypotenuse of a 150-200-250 triangle.
 const BEND = { x: 350, y: 450 };
 
 describeForEachInput(() => {
@@ -26,6 +25,7 @@ describeForEachInput(() => {
     await app.openDesign(createChainDesign({ bends: [{ x: 350, y: 162.5 }] }));
     await app.canvas.tapPoints({ x: 350, y: 162.5 });
     await app.canvas.dragPoint({ x: 350, y: 162.5 }, { x: 350, y: 50 });
+    // Each half of the segment is now the hypotenuse of a 150-200-250 triangle.
     await expect(app.editor).toContainText('166.7 ft · 1 bend');
   });
 
@@ -76,6 +76,7 @@ describeForEachInput(() => {
     await app.openDesign(createChainDesign({ loadVA: 300 }));
     await app.canvas.tapPoints(POINTS.P1);
     await app.pressButton('Use this load for all poles');
+    await app.toast.waitFor();
     expect((await app.readSavedDesign()).nodes.map((node) => node.loadVA)).toEqual([0, 300, 300]);
   });
 
@@ -83,6 +84,7 @@ describeForEachInput(() => {
     await app.openDesign(createChainDesign({ awg: '6', material: 'Al' }));
     await app.canvas.tapPoints(POINTS.firstSegment);
     await app.pressButton('Use this wire downstream');
+    await app.toast.waitFor();
     expect((await app.readSavedDesign()).segments[1]).toMatchObject({ awg: '6', material: 'Al' });
   });
 

@@ -3,7 +3,7 @@ import { readDesignFile, writeDesignFile } from '../../core/design/designFile.js
 import { UnreadableDesign } from '../../core/design/fileFormat.js';
 import { MAX_DESIGN_FILE_MEGABYTES, MEGABYTE } from '../../core/design/limits.js';
 import { stampOf } from '../../core/versions/storedVersion.js';
-import { fileNameFrom } from '../../utils/text.js';
+import { createFileName } from '../../utils/text.js';
 import { reportingFailure } from './toastSlice.js';
 
 /** `designsFrom(extra)` gives the designs to save, each as { design, writer }. */
@@ -12,7 +12,7 @@ const saveAsFiles = (designsFrom) =>
     for (const { design, writer } of await designsFrom(extra)) {
       const image = writer.imageOf(design);
       await extra.services.files.deliver({
-        name: fileNameFrom([design.project.name, design.project.circuitNumber], 'lotwire'),
+        name: createFileName([design.project.name, design.project.circuitNumber], 'lotwire'),
         type: 'application/octet-stream',
         bytes: writeDesignFile({ ...design, plan: image && design.plan }, stampOf(writer.envelope()), image),
       });
