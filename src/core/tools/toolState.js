@@ -1,7 +1,7 @@
 /**
  * `tool` is select, pole, jbox, connect, wireRest or calibrate.
  * `parentId` feeds the next wire: picked by the user, or `carried` by the app from the last wire.
- * `selection` is { kind: 'node' | 'segment', id, bendIndex? }. `points` are calibration's.
+ * `selection` is { kind: 'node' | 'segment', id, bendIndex?, tapPoint? }. `points` are calibration's.
  */
 export const START = {
   tool: 'select',

@@ -18,12 +18,12 @@ import { selectShown } from './selectShown.js';
 import { useSignal } from '../../components/signal.js';
 import { selectTools } from './toolsSlice.js';
 
-/** The place that an open editor must not cover. Any part of a selected run will do. */
-function focusOf({ selection, points }, design, view) {
+/** The plan point that an open editor must not cover. On a segment, it is the point nearest to `tapPoint`. */
+function getFocusPoint({ selection, points }, design, view) {
   if (!selection) return points[1];
   if (selection.kind === 'node') return nodeById(design, selection.id);
-  return nearestOnRoute(routeOf(design, segmentById(design, selection.id)), toPlan(view.camera.get(), view.centre()))
-    .point;
+  const target = selection.tapPoint ?? toPlan(view.camera.get(), view.centre());
+  return nearestOnRoute(routeOf(design, segmentById(design, selection.id)), target).point;
 }
 
 /** The pan offset goes into the scene's viewport, so panning changes no shape and memoised shapes are reused. */
@@ -49,7 +49,7 @@ export function Stage({ view, gestures }) {
   useLayoutEffect(() => signals.scene.set(scene), [signals, scene]);
 
   const revealFocus = useEffectEvent(() => {
-    const focus = focusOf(tools, design, view);
+    const focus = getFocusPoint(tools, design, view);
     if (focus) view.revealPoint(focus);
   });
   useEffect(() => revealFocus(), [tools.selection, viewport]);
