@@ -15,7 +15,8 @@ const DIAGRAM_MARGIN_PIXELS = 42;
 // The segment table's heading and first rows, which belong on page 1.
 const TABLE_START_HEIGHT = 120;
 
-export const reportFileName = ({ name, circuitNumber }) => createFileName([name, circuitNumber, 'Voltage drop'], 'pdf');
+export const getReportFileName = ({ name, circuitNumber }) =>
+  createFileName([name, circuitNumber, 'Voltage drop'], 'pdf');
 
 function addLayoutDiagram(flow, design, analysis, overlay) {
   flow.heading('Circuit layout', DIAGRAM_HEIGHTS[0]);

@@ -1,5 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { layoutReport, reportFileName } from '../../core/report/layoutReport.js';
+import { layoutReport, getReportFileName } from '../../core/report/layoutReport.js';
 import { paintPage } from './paintPage.js';
 import { embedTypefaces } from './typefaces.js';
 
@@ -23,7 +23,7 @@ export async function writeReport({ design, analysis, fontFiles, planJpeg, onPag
   }
 
   return {
-    file: { name: reportFileName(design.project), type: 'application/pdf', bytes: await document.save() },
+    file: { name: getReportFileName(design.project), type: 'application/pdf', bytes: await document.save() },
     pageSizes: pages.map(({ width, height }) => ({ width, height })),
     missingCharacters: [...typefaces.missing],
   };
