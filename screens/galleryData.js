@@ -1,11 +1,9 @@
 // Made-up designs and a plan set for the gallery.
 import { readFileSync } from 'node:fs';
-import { applyEdit } from '../src/core/circuit/applyEdit.js';
 import { withProject } from '../src/core/design/create.js';
 import { SAMPLE_SHEET, sampleLot } from '../src/core/design/sampleLot.js';
-import { seededLot } from '../test/support/designs.js';
+import { connectAllNodes, seededLot } from '../test/support/designs.js';
 import { createPdfFile } from '../test/support/planPdfs.js';
-import { countingIds } from '../test/support/random.js';
 
 export const SAMPLE_PLAN_JPEG = new Uint8Array(readFileSync('assets/sample-plan.jpg'));
 
@@ -18,7 +16,7 @@ export const toSamplePoint = (xFt, yFt) => ({ x: xFt * SAMPLE_SHEET.unitsPerFoot
 
 function createWiredLot(seed, poleCount, layout, project) {
   const lot = seededLot(seed, poleCount, { company: COMPANY, ...project });
-  return applyEdit(lot, { type: 'wireRest', layout }, countingIds()).design;
+  return connectAllNodes(lot, layout);
 }
 
 export const LISTED_DESIGNS = [

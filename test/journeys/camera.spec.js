@@ -1,3 +1,4 @@
+import { distance } from '../../src/core/geometry/routes.js';
 import { DEVICES } from '../support/devices.js';
 import { expect, test } from './fixtures.js';
 import { createPartlyWiredDesign, POINTS } from './testDesigns.js';
@@ -27,7 +28,7 @@ test('the wheel zooms about the pointer', async ({ app }) => {
   await app.page.mouse.wheel(0, -300);
   await expect.poll(async () => (await app.canvas.getCamera()).zoom).toBeGreaterThan(before.camera.zoom);
   const position = await app.canvas.getPosition(POINTS.P1);
-  expect(Math.hypot(position.x - before.position.x, position.y - before.position.y)).toBeLessThan(1);
+  expect(distance(position, before.position)).toBeLessThan(1);
 });
 
 test('the view pans while a node is held at its edge', async ({ app }) => {

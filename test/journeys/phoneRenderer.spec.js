@@ -1,3 +1,4 @@
+import { distance } from '../../src/core/geometry/routes.js';
 import { loadPhoneRenderer } from '../support/phoneRenderer.js';
 import { findColorCenter } from '../support/pixels.js';
 import { createPasswordProtectedPlan, MARKER_RGB, PLAN_VARIANTS } from '../support/planPdfs.js';
@@ -12,7 +13,7 @@ for (const { name, createFile, expected } of PLAN_VARIANTS) {
     expect(size).toEqual({ widthUnits, heightUnits });
 
     const center = await findColorCenter(page, `data:image/jpeg;base64,${jpegBase64}`, MARKER_RGB);
-    expect(Math.hypot(center.x - marker.x, center.y - marker.y)).toBeLessThan(2);
+    expect(distance(center, marker)).toBeLessThan(2);
   });
 }
 

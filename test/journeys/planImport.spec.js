@@ -1,3 +1,4 @@
+import { distance } from '../../src/core/geometry/routes.js';
 import { findColorCenter } from '../support/pixels.js';
 import {
   createHalfSizePlan,
@@ -27,7 +28,7 @@ for (const { name, createFile, expected } of PLAN_VARIANTS) {
     const overlayUrl = await pdfReader.renderPage((await app.exportReport()).bytes);
     const markerCenter = await findColorCenter(app.page, overlayUrl, OVERLAY_MARKER_RGB);
     const lampCenter = await findColorCenter(app.page, overlayUrl, LAMP_RGB, LEGEND_TOP_FRACTION);
-    expect(Math.hypot(markerCenter.x - lampCenter.x, markerCenter.y - lampCenter.y)).toBeLessThan(4);
+    expect(distance(markerCenter, lampCenter)).toBeLessThan(4);
   });
 }
 

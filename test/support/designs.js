@@ -1,6 +1,7 @@
 // Designs for tests, the gallery and the benchmark. A node's id is its label, and a segment's is "to-" and that.
+import { applyEdit } from '../../src/core/circuit/applyEdit.js';
 import { createDesign, createNode, createSegment } from '../../src/core/design/create.js';
-import { createRandom } from './random.js';
+import { countingIds, createRandom } from './random.js';
 
 /**
  * Each row is { label, parent?, x?, y?, loadVA?, fixtureCount?, leg?, lengthFt?, awg?, material?, bends?, allowanceFt? }.
@@ -47,6 +48,11 @@ export function seededLot(seed, poleCount, { loadVA, ...project } = {}) {
     x: 100 + random.next() * columns * across,
     y: 50,
   });
+}
+
+/** Applies Wire the rest with `layout`, and returns the connected design. */
+export function connectAllNodes(design, layout = 'mixed') {
+  return applyEdit(design, { type: 'wireRest', layout }, countingIds('segment')).design;
 }
 
 /** A random tree with typed lengths and mixed materials, loaded so that sizing matters. */

@@ -1,5 +1,4 @@
-import { chainOf, designOf, seededLot } from '../../../test/support/designs.js';
-import { previewEdit } from '../circuit/applyEdit.js';
+import { chainOf, connectAllNodes, designOf, seededLot } from '../../../test/support/designs.js';
 import { analyse } from '../electrical/analyse.js';
 import { boxAt, centreOf, overlap } from '../geometry/boxes.js';
 import { hitTest } from '../geometry/hitTest.js';
@@ -16,11 +15,11 @@ const fan = designOf(
     return { ...row, x: 150 * Math.cos(angle), y: 150 * Math.sin(angle) };
   }),
 );
-const crowd = previewEdit(seededLot(2, 499), { type: 'wireRest', layout: 'mixed' }).design;
+const largeDesign = connectAllNodes(seededLot(2, 499));
 
 describe.each([
   ['24 wires leaving one node', fan, 49],
-  ['500 nodes', crowd, 250],
+  ['500 nodes', largeDesign, 250],
 ])('with %s in view', (_, design, leastLabels) => {
   const camera = circuitView(design, viewport);
   const analysis = analyse(design);

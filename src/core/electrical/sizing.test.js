@@ -1,4 +1,4 @@
-import { chainOf, designOf, seededLot, seededTree } from '../../../test/support/designs.js';
+import { chainOf, connectAllNodes, designOf, seededLot, seededTree } from '../../../test/support/designs.js';
 import { previewEdit } from '../circuit/applyEdit.js';
 import { analyse } from './analyse.js';
 import { outcomesBySize, sizeWires } from './sizing.js';
@@ -50,7 +50,7 @@ test.each([
 
 test.each(['single', 'lineToNeutral'])('a %s circuit of 500 nodes is tapered, and passes', (wiring) => {
   const lot = seededLot(3, 499, { systemVoltage: 480, wiring, loadVA: 30 });
-  const { design } = previewEdit(lot, { type: 'wireRest', layout: 'mixed' });
+  const design = connectAllNodes(lot);
   const { tapered, uniform } = sized(design);
   expectSound(design, tapered);
   expect(tapered.metal).toBeLessThan(uniform.metal * 0.8);

@@ -6,7 +6,7 @@ import { dealLegs, fixtureVoltsOf, WIRINGS } from './wirings.js';
 
 export const LIMIT_PERCENT = 3;
 
-export const verdictOf = (percent) => (roundTo(percent, 2) <= LIMIT_PERCENT ? 'pass' : 'fail');
+const getVerdict = (percent) => (roundTo(percent, 2) <= LIMIT_PERCENT ? 'pass' : 'fail');
 
 /** A run is a segment with what follows from it. A figure that depends on anything unknown stays null. */
 const startRun = (design, segment, upstream, connected) => ({
@@ -63,7 +63,7 @@ function addUpDrops(runs, wiring, fixtureVolts, legOf) {
     run.cumulativeVolts = after[run.leg];
     run.cumulativePercent = (100 * run.cumulativeVolts) / fixtureVolts;
     run.endVolts = Math.max(fixtureVolts - run.cumulativeVolts, 0);
-    run.verdict = verdictOf(run.cumulativePercent);
+    run.verdict = getVerdict(run.cumulativePercent);
   }
 }
 

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { seededLot } from '../../../test/support/designs.js';
+import { connectAllNodes, seededLot } from '../../../test/support/designs.js';
 import { embedTypefaces } from '../../features/report/typefaces.js';
-import { previewEdit } from '../circuit/applyEdit.js';
 import { analyse } from '../electrical/analyse.js';
 import { encloses, overlap } from '../geometry/boxes.js';
 import { layoutReport } from './layoutReport.js';
@@ -13,8 +12,7 @@ const ALIGNMENT_OFFSETS = { start: 0, middle: 0.5, end: 1 };
 const readFont = (name) =>
   new Uint8Array(readFileSync(`node_modules/@expo-google-fonts/ibm-plex-sans/${name}/IBMPlexSans_${name}.ttf`));
 
-const createWiredLot = (poleCount, project) =>
-  previewEdit(seededLot(3, poleCount, project), { type: 'wireRest', layout: 'mixed' }).design;
+const createWiredLot = (poleCount, project) => connectAllNodes(seededLot(3, poleCount, project));
 
 function createLongTextDesign() {
   const design = createWiredLot(24, {
